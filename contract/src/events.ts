@@ -1,0 +1,38 @@
+import type { Alert } from './alerts';
+import type { IsoTime } from './records';
+
+/** Each of these carries the whole Alert. */
+export const ALERT_EVENTS = [
+  'alert:new',
+  'alert:taken',
+  'alert:released',
+  'alert:escalated',
+  'alert:closed',
+  'alert:reminder',
+  // Keeps a screen right and is never a notice: more people were told, or the viewer is off duty.
+  'activity:changed',
+] as const;
+
+export type AlertEventName = (typeof ALERT_EVENTS)[number];
+
+/** How often the server sends its sign of life, while it can store alerts and its clocks run. */
+export const PULSE_INTERVAL_MS = 5000;
+
+export interface ServerEvents extends Record<AlertEventName, (alert: Alert) => void> {
+  'server:pulse': (pulse: { now: IsoTime }) => void;
+  /** Events may have been lost: fetch everything again. */
+  'server:resync': () => void;
+  'overview:changed': () => void;
+}
+
+export interface PhoneEvents {
+  'alert:receipt': (receipt: { alertIds: string[] }, stored?: () => void) => void;
+  'phone:status': (status: { canSound: boolean }, stored?: () => void) => void;
+}
+
+/** The socket's `auth`. A refused connection has `error.data.status`; only 401 is final. */
+export interface Handshake {
+  token: string;
+  /** Taken as true when left out. */
+  canSound?: boolean;
+}

@@ -1,0 +1,5 @@
+export * from './alerts';
+export * from './events';
+export * from './limits';
+export * from './records';
+export * from './session';

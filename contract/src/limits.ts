@@ -1,0 +1,16 @@
+/** Sizes that both the forms and the server hold input to. Lengths are in characters. */
+export const LIMITS = {
+  bodyBytes: 256 * 1024,
+  bodyDepth: 16,
+  nameLength: 120,
+  emailLength: 254,
+  deviceIdLength: 200,
+  notesLength: 1000,
+  messageLength: 2000,
+  /** Ids in one list: a group's members, a folded row's presses, one receipt. */
+  idsInList: 2000,
+  codeDigits: 6,
+  intervalSec: 24 * 60 * 60,
+  escalationLevels: 10,
+  outOfServiceHours: 12,
+} as const;
