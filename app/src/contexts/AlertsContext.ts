@@ -1,0 +1,27 @@
+import type { Alert } from '@caregiver-alerts/contract';
+import type { Alerts, AlertsState, Notice, PendingKind } from '../services/types';
+import { usePhone, useStore, useStorePart } from './PhoneContext';
+
+type AlertActions = Omit<Alerts, 'get' | 'subscribe'>;
+
+/** The actions never change, and this hook never causes a render. */
+export const useAlertActions = (): AlertActions => usePhone().alerts;
+
+export const useAlerts = (): AlertsState & AlertActions => {
+  const { alerts } = usePhone();
+  return { ...alerts, ...useStore(alerts) };
+};
+
+export const useAlert = (id: string): Alert | undefined =>
+  useStorePart(usePhone().alerts, state => state.byId.get(id));
+
+export const usePendingSync = (id: string): PendingKind | undefined =>
+  useStorePart(usePhone().alerts, state => state.pending.get(id));
+
+export const useAlertCounts = (): AlertsState['counts'] =>
+  useStorePart(usePhone().alerts, state => state.counts);
+
+export const useNotices = (): { notices: readonly Notice[]; dismiss: (id: string) => void } => {
+  const { notices } = usePhone();
+  return { ...useStore(notices), dismiss: notices.dismiss };
+};

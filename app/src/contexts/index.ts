@@ -1,0 +1,6 @@
+export * from './AlertsContext';
+export * from './AppProviders';
+export * from './DeviceContext';
+export * from './LinkContext';
+export * from './PhoneContext';
+export * from './SessionContext';
