@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../config/icons';
+import { colors, radii, sizes, spacing, type Tone, tones } from '../../config/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** White on the tone's full colour, for what must not be missed. */
+  filled?: boolean;
+  /** Makes the whole banner a button. */
+  action?: { label: string; onPress: () => void };
+}
+
+export const Banner = ({
+  title,
+  detail,
+  tone = 'red',
+  icon = tone === 'red' || tone === 'amber' ? 'alert-circle' : 'information',
+  filled,
+  action,
+}: BannerProps): ReactElement => {
+  const { ink, tint } = tones[tone];
+  const accent = filled ? colors.onFill : ink;
+  const textColor = filled ? 'onFill' : 'text';
+  const frame = [styles.banner, { backgroundColor: filled ? ink : tint }];
+  const content = (
+    <>
+      <Icon name={icon} size={22} color={accent} />
+      <View style={styles.words}>
+        <AppText variant="label" color={textColor}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="small" color={textColor}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <AppText variant="label" style={[styles.action, { color: accent, borderColor: accent }]}>
+          {action.label}
+        </AppText>
+      )}
+    </>
+  );
+  return (
+    <View role={tone === 'red' ? 'alert' : 'status'}>
+      {action ? (
+        <Touchable onPress={action.onPress} style={frame}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={frame}>{content}</View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.control,
+  },
+  words: { flex: 1 },
+  action: {
+    maxWidth: '40%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    textAlign: 'center',
+  },
+});

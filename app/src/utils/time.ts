@@ -1,0 +1,39 @@
+import type { IsoTime } from '@caregiver-alerts/contract';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+
+/** "45 s", "3 min", "1 h 5 min", "2 d". Rounds down, so that nothing looks older than it is. */
+export const formatDuration = (ms: number): string => {
+  const span = moment.duration(Math.max(0, ms));
+  if (span.asMinutes() < 1) return `${span.seconds()} s`;
+  if (span.asHours() < 1) return `${span.minutes()} min`;
+  if (span.asDays() >= 1) return `${Math.floor(span.asDays())} d`;
+  return span.minutes() === 0 ? `${span.hours()} h` : `${span.hours()} h ${span.minutes()} min`;
+};
+
+/** `nowMs` is the server's time, since a phone's clock may be wrong. */
+export const formatAge = (since: IsoTime, nowMs: number): string =>
+  formatDuration(nowMs - Date.parse(since));
+
+/** "3:07 AM" in the community's zone. */
+export const formatClock = (at: IsoTime | number, timezone: string): string =>
+  moment.tz(at, timezone).format('h:mm A');
+
+/** "3:07:09 AM", for a timeline, where seconds matter. */
+export const formatExactClock = (at: IsoTime, timezone: string): string =>
+  moment.tz(at, timezone).format('h:mm:ss A');
+
+/** "Jan 6, 3:07 AM" in the community's zone. */
+export const formatDayAndClock = (at: IsoTime | number, timezone: string): string =>
+  moment.tz(at, timezone).format('MMM D, h:mm A');
+
+/** The clock alone for a time on the community's today, and the day too for any other. */
+export const formatWhen = (at: IsoTime | number, timezone: string, nowMs: number): string =>
+  moment.tz(at, timezone).isSame(nowMs, 'day')
+    ? formatClock(at, timezone)
+    : formatDayAndClock(at, timezone);
+
+/** The instant of an ISO 8601 time, or null for any other text. */
+export const parseIsoTime = (text: string): number | null => {
+  const time = moment(text, moment.ISO_8601, true);
+  return time.isValid() ? time.valueOf() : null;
+};
