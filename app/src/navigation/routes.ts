@@ -6,15 +6,14 @@ export type TabRoutes = {
   Me: undefined;
 };
 
-/** A folded row stands for several presses: `alsoIds` are those besides `alertId`. */
-type ShownAlerts = { alertId: string; alsoIds?: string[] };
-
 export type RootRoutes = {
   SignIn: undefined;
+  FirstDuty: undefined;
   Duty: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  AlertDetail: ShownAlerts;
-  CloseAlert: ShownAlerts;
+  AlertDetail: { alertId: string };
+  /** `alsoIds` are the other presses of a folded row, as it was shown. */
+  CloseAlert: { alertId: string; alsoIds: string[] };
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

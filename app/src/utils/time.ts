@@ -3,11 +3,13 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 
 /** "45 s", "3 min", "1 h 5 min", "2 d". Rounds down, so that nothing looks older than it is. */
 export const formatDuration = (ms: number): string => {
-  const span = moment.duration(Math.max(0, ms));
-  if (span.asMinutes() < 1) return `${span.seconds()} s`;
-  if (span.asHours() < 1) return `${span.minutes()} min`;
-  if (span.asDays() >= 1) return `${Math.floor(span.asDays())} d`;
-  return span.minutes() === 0 ? `${span.hours()} h` : `${span.hours()} h ${span.minutes()} min`;
+  const seconds = Math.floor(Math.max(0, ms) / 1000);
+  const minutes = Math.floor(seconds / 60);
+  const hours = Math.floor(minutes / 60);
+  if (minutes < 1) return `${seconds} s`;
+  if (hours < 1) return `${minutes} min`;
+  if (hours >= 24) return `${Math.floor(hours / 24)} d`;
+  return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 };
 
 /** `nowMs` is the server's time, since a phone's clock may be wrong. */

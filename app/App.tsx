@@ -1,0 +1,23 @@
+import { useFonts } from 'expo-font';
+import type { ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppFrame } from './src/components/shell/AppFrame';
+import { FONT_FILES } from './src/config/fontFiles';
+import { AppProviders } from './src/contexts';
+import { AppNavigation } from './src/navigation/AppNavigation';
+
+export const App = (): ReactElement => {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  // Delivery starts with the providers, and never waits for a font.
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppProviders>
+        {(fontsLoaded || fontError) && (
+          <AppFrame>
+            <AppNavigation />
+          </AppFrame>
+        )}
+      </AppProviders>
+    </SafeAreaProvider>
+  );
+};

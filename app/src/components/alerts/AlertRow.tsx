@@ -1,0 +1,151 @@
+import { type Alert, ALERT_TYPE_LABELS } from '@caregiver-alerts/contract';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, spacing } from '../../config/theme';
+import { usePendingSync, useUser } from '../../contexts';
+import { rootNavigation } from '../../navigation/container';
+import { type Fold, otherPressIds } from '../../utils/foldAlerts';
+import { useAge } from '../../utils/useAge';
+import { AppText, Button, IconDisc, Touchable } from '../common';
+import { placeOf, spotOf, STATE_LOOKS, TYPE_ICONS } from './alertLooks';
+import { AlertStatus } from './AlertStatus';
+import { AlertTags } from './AlertTags';
+import { TakeButton } from './TakeButton';
+
+/** A longer place is set smaller, so that it wraps between its words. */
+const SHORT_PLACE = 10;
+
+interface AlertRowProps {
+  fold: Fold;
+  /** For the lock screen: room and type only, and no way into the rest of the app. */
+  concealed?: boolean;
+  /** Too narrow for the full-size disc. */
+  compact?: boolean;
+  onTakePressed: () => void;
+}
+
+const TypeAndAge = ({ alert }: { alert: Alert }): ReactElement => {
+  const age = useAge(alert.createdAt).replaceAll(' ', '\u00a0');
+  const urgent = alert.state === 'untaken';
+  return (
+    <AppText
+      variant={urgent ? 'label' : 'small'}
+      color={urgent ? 'red' : 'muted'}
+      style={styles.shrinks}
+    >
+      {ALERT_TYPE_LABELS[alert.type]} · {age}
+    </AppText>
+  );
+};
+
+const Row = ({ fold, concealed, compact, onTakePressed }: AlertRowProps): ReactElement => {
+  const [alert] = fold;
+  const pending = usePendingSync(alert.id);
+  const isMine = useUser().id === alert.ownerId;
+  const { tone, stripe } = STATE_LOOKS[alert.state];
+  const place = placeOf(alert);
+  const closed = alert.state === 'closed';
+  const aside = [spotOf(alert), alert.detail].filter(Boolean).join(' · ');
+  const Body = concealed ? View : Touchable;
+  const open = () => rootNavigation.navigate('AlertDetail', { alertId: alert.id });
+
+  return (
+    <View testID={`alert-row-${alert.id}`} style={styles.row}>
+      <View style={[styles.stripe, { backgroundColor: stripe }]} />
+      <Body style={styles.body} {...(!concealed && { onPress: open })}>
+        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={compact ? 32 : 44} />
+        <View style={styles.words}>
+          <AppText
+            variant={closed || place.length > SHORT_PLACE ? 'heading' : 'room'}
+            color={closed ? 'muted' : 'text'}
+            numberOfLines={3}
+          >
+            {place}
+          </AppText>
+          {!concealed && !!alert.residentName && (
+            <AppText color={closed ? 'muted' : 'text'} numberOfLines={2}>
+              {alert.residentName}
+            </AppText>
+          )}
+          {!concealed && !!aside && (
+            <AppText variant="small" color="muted" numberOfLines={3}>
+              {aside}
+            </AppText>
+          )}
+          <View style={styles.facts}>
+            <TypeAndAge alert={alert} />
+            <AlertTags fold={fold} pending={pending} />
+          </View>
+          {alert.state !== 'untaken' && <AlertStatus alert={alert} concealed={concealed} />}
+          {pending === 'release' && (
+            <AppText variant="small" color="muted">
+              Release queued. Nobody has been told yet.
+            </AppText>
+          )}
+        </View>
+      </Body>
+      {alert.state === 'untaken' && (
+        <View style={styles.action}>
+          <TakeButton fold={fold} pill onPressed={onTakePressed} />
+        </View>
+      )}
+      {alert.state === 'taken' && isMine && !pending && !concealed && (
+        <View style={styles.action}>
+          <Button
+            label="Close"
+            accessibleName={`Close ${place}`}
+            variant="secondary"
+            pill
+            onPress={() =>
+              rootNavigation.navigate('CloseAlert', {
+                alertId: alert.id,
+                alsoIds: otherPressIds(fold),
+              })
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+/** Folds are rebuilt on every change, but an unchanged alert stays the same object. */
+export const AlertRow = memo(
+  Row,
+  (before, after) =>
+    before.concealed === after.concealed &&
+    before.compact === after.compact &&
+    before.onTakePressed === after.onTakePressed &&
+    before.fold.length === after.fold.length &&
+    before.fold.every((alert, index) => alert === after.fold[index]),
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    marginBottom: 10,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
+  stripe: { width: 5 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 10,
+  },
+  words: { flex: 1, gap: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: spacing.xs,
+    marginTop: 2,
+  },
+  shrinks: { flexShrink: 1 },
+  action: { justifyContent: 'center', paddingRight: 10 },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import type { PendingKind } from '../../services/types';
+import type { Fold } from '../../utils/foldAlerts';
+import { Tag } from '../common';
+import { STATE_LOOKS } from './alertLooks';
+
+interface AlertTagsProps {
+  fold: Fold;
+  pending: PendingKind | undefined;
+}
+
+/** The presses, the escalation level and "pending sync", each where it applies. */
+export const AlertTags = ({ fold, pending }: AlertTagsProps): ReactElement => {
+  const { tone } = STATE_LOOKS[fold[0].state];
+  const level = Math.max(...fold.map(alert => alert.escalationLevel));
+  return (
+    <>
+      {fold.length > 1 && <Tag label={`×${fold.length}`} tone={tone} filled />}
+      {level > 0 && <Tag label={`Level ${level}`} icon="arrow-up-bold" tone={tone} />}
+      {pending && <Tag label="pending sync" icon="cloud-sync" tone="navy" />}
+    </>
+  );
+};

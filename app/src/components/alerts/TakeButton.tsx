@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useAlertActions, useConnection } from '../../contexts';
+import { type Fold, otherPressIds } from '../../utils/foldAlerts';
+import { useTask } from '../../utils/useTask';
+import { Button, useToast } from '../common';
+import { placeOf } from './alertLooks';
+
+interface TakeButtonProps {
+  fold: Fold;
+  pill?: boolean;
+  onPressed?: () => void;
+}
+
+/** Take needs the server, so it is disabled offline. A lost race says who won. */
+export const TakeButton = ({ fold, pill, onPressed }: TakeButtonProps): ReactElement => {
+  const { take } = useAlertActions();
+  const offline = useConnection() === 'offline';
+  const toast = useToast();
+  const { busy, run } = useTask(message => toast(message, 'error'));
+  return (
+    <Button
+      label="Take"
+      accessibleName={`Take ${placeOf(fold[0])}`}
+      variant="danger"
+      pill={pill}
+      busy={busy}
+      disabled={offline}
+      onPress={() => {
+        onPressed?.();
+        run(() => take(fold[0], otherPressIds(fold)));
+      }}
+    />
+  );
+};

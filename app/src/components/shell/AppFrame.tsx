@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../config/theme';
+import { useLock } from '../../contexts';
+import { LockScreen } from '../../screens/Lock';
+import { useSessionStatus } from '../../utils/sessionHooks';
+import { ConfirmProvider, ToastProvider } from '../common';
+import { ActivityStrip } from './ActivityStrip';
+import { CrashGuard } from './CrashGuard';
+import { NoticeStack } from './NoticeStack';
+
+/** What surrounds every screen: safe areas, the keyboard, the activity strip and the lock. */
+export const AppFrame = ({ children }: { children: ReactNode }): ReactElement => {
+  const { top, left, right } = useSafeAreaInsets();
+  const status = useSessionStatus();
+  const signedIn = status === 'signedIn';
+  const locked = useLock().locked && (signedIn || status === 'choosingDuty');
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <StatusBar style={signedIn ? 'light' : 'dark'} />
+      <ToastProvider>
+        <ConfirmProvider hidden={locked}>
+          {signedIn ? <ActivityStrip /> : <View style={{ height: top }} />}
+          <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
+            {/* Hidden, not unmounted, so that a half-typed note outlives the lock. */}
+            <View style={locked ? styles.hidden : styles.fill}>
+              <NoticeStack />
+              <CrashGuard>{children}</CrashGuard>
+            </View>
+            {locked && <LockScreen />}
+          </View>
+        </ConfirmProvider>
+      </ToastProvider>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Loading } from '../components/common';
+import { colors } from '../config/theme';
+import { AlertDetailScreen } from '../screens/AlertDetail';
+import { CloseAlertScreen } from '../screens/CloseAlert';
+import { DutyScreen } from '../screens/Duty';
+import { SignInScreen } from '../screens/SignIn';
+import { useSessionStatus } from '../utils/sessionHooks';
+import { rootNavigation } from './container';
+import { HomeTabs } from './HomeTabs';
+import type { RootRoutes } from './routes';
+
+const Root = createNativeStackNavigator<RootRoutes>();
+
+const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.navy },
+};
+
+/** It has no `linking`: the server's routes have no prefix, so the web app keeps off URL paths. */
+export const AppNavigation = (): ReactElement => {
+  const status = useSessionStatus();
+  if (status === 'starting') return <Loading />;
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        {status === 'signedOut' && <Root.Screen name="SignIn" component={SignInScreen} />}
+        {status === 'choosingDuty' && <Root.Screen name="FirstDuty" component={DutyScreen} />}
+        {status === 'signedIn' && (
+          <>
+            <Root.Screen name="Tabs" component={HomeTabs} />
+            <Root.Screen name="Duty" component={DutyScreen} />
+            <Root.Screen name="AlertDetail" component={AlertDetailScreen} />
+            <Root.Screen name="CloseAlert" component={CloseAlertScreen} />
+          </>
+        )}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+};

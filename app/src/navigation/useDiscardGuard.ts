@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from '../components/common';
+
+/** Asks before a screen with typed text is left. Call the result once the text is saved. */
+export const useDiscardGuard = (edited: boolean, what: string): (() => void) => {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const saved = useRef(false);
+
+  usePreventRemove(edited, async ({ data }) => {
+    const leave =
+      saved.current ||
+      (await confirm({
+        title: `Discard ${what}?`,
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    saved.current = true;
+  };
+};

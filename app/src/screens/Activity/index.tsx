@@ -1,0 +1,129 @@
+import type { AlertScope } from '@caregiver-alerts/contract';
+import { type ReactElement, useMemo } from 'react';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { AlertList } from '../../components/alerts/AlertList';
+import { IconButton, Screen, Segmented, useToast } from '../../components/common';
+import { colors, sizes, spacing } from '../../config/theme';
+import {
+  useAlertActions,
+  useAlerts,
+  useOverview,
+  usePhone,
+  useStorePart,
+  useUser,
+} from '../../contexts';
+import { describeDuty } from '../../utils/duty';
+import { foldAlerts } from '../../utils/foldAlerts';
+import { useAbout } from '../../utils/sessionHooks';
+import { useIsDesk } from '../../utils/useIsDesk';
+import { useTask } from '../../utils/useTask';
+import { AllQuiet } from './AllQuiet';
+import { Board } from './Board';
+import { DemoPanel } from './DemoPanel';
+import { StandingBanners } from './StandingBanners';
+
+const ALL_STATES = ['untaken', 'taken', 'closed'] as const;
+
+const SCOPES = [
+  { value: 'mine', label: 'My groups' },
+  { value: 'all', label: 'All' },
+] as const;
+
+const ScopeFilter = (): ReactElement => {
+  const { alerts } = usePhone();
+  const scope = useStorePart(alerts, state => state.scope);
+  return (
+    <Segmented<AlertScope>
+      label="Filter"
+      options={SCOPES}
+      value={scope}
+      onChange={alerts.setScope}
+    />
+  );
+};
+
+interface AlertsViewProps {
+  isDesk: boolean;
+  top: ReactElement;
+  refreshControl: ReactElement<RefreshControl['props']>;
+}
+
+/** The only part of the screen that renders again when an alert changes. */
+const AlertsView = ({ isDesk, top, refreshControl }: AlertsViewProps): ReactElement => {
+  const { alerts, pending, loaded } = useAlerts();
+  const sections = useMemo(() => foldAlerts(alerts, pending), [alerts, pending]);
+  const quiet = sections.untaken.length + sections.taken.length === 0;
+  const empty = <AllQuiet loaded={loaded} />;
+  if (isDesk) return <Board sections={sections} top={top} empty={quiet ? empty : null} />;
+  return (
+    <AlertList
+      sections={sections}
+      states={ALL_STATES}
+      refreshControl={refreshControl}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={
+        <>
+          {top}
+          {quiet && sections.closed.length > 0 && empty}
+        </>
+      }
+    />
+  );
+};
+
+export const ActivityScreen = (): ReactElement => {
+  const isDesk = useIsDesk();
+  const isManager = useUser().role === 'manager';
+  const { overview } = useOverview();
+  const { about } = useAbout();
+  const { refresh } = useAlertActions();
+  const toast = useToast();
+  const refreshing = useTask(message => toast(message, 'error'));
+  const reload = () => refreshing.run(refresh);
+
+  return (
+    <Screen
+      title="Activity"
+      subtitle={overview ? (describeDuty(overview) ?? overview.community.name) : undefined}
+      scroll={false}
+      maxWidth={isDesk ? sizes.board : sizes.column}
+      actions={
+        <>
+          {isManager && isDesk && (
+            <View style={styles.deskFilter}>
+              <ScopeFilter />
+            </View>
+          )}
+          {/* A browser has no pull to refresh, and neither has the desk's board. */}
+          {(Platform.OS === 'web' || isDesk) && (
+            <IconButton
+              icon="refresh"
+              label="Refresh"
+              disabled={refreshing.busy}
+              onPress={reload}
+            />
+          )}
+        </>
+      }
+    >
+      <AlertsView
+        isDesk={isDesk}
+        top={
+          <View style={styles.top}>
+            <StandingBanners />
+            {isManager && !isDesk && <ScopeFilter />}
+          </View>
+        }
+        refreshControl={
+          <RefreshControl refreshing={refreshing.busy} onRefresh={reload} tintColor={colors.navy} />
+        }
+      />
+      {about?.demo && <DemoPanel demo={about.demo} />}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { gap: spacing.sm },
+  deskFilter: { width: 260 },
+});

@@ -1,0 +1,56 @@
+import { ALERT_TYPE_LABELS } from '@caregiver-alerts/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { placeOf, STATE_LOOKS, TYPE_ICONS } from '../../components/alerts/alertLooks';
+import { AlertStatus } from '../../components/alerts/AlertStatus';
+import { AlertTags } from '../../components/alerts/AlertTags';
+import { AppText, Card, IconDisc, Tag } from '../../components/common';
+import { spacing, tones } from '../../config/theme';
+import { usePendingSync } from '../../contexts';
+import type { Fold } from '../../utils/foldAlerts';
+import { useAge } from '../../utils/useAge';
+
+/** Where, who and what, readable at arm's length. */
+export const AlertSummary = ({ fold }: { fold: Fold }): ReactElement => {
+  const [alert] = fold;
+  const pending = usePendingSync(alert.id);
+  const age = useAge(alert.createdAt);
+  const { word, icon, tone } = STATE_LOOKS[alert.state];
+  const place = placeOf(alert);
+  return (
+    <Card flush testID="alert-summary">
+      <View style={[styles.band, { backgroundColor: tones[tone].tint }]}>
+        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={36} filled />
+        <AppText variant="strong" style={[styles.type, { color: tones[tone].ink }]}>
+          {ALERT_TYPE_LABELS[alert.type]} · {age}
+        </AppText>
+        <Tag label={word} icon={icon} tone={tone} filled />
+      </View>
+      <View style={styles.body}>
+        <AppText variant={place.length > 14 ? 'title' : 'display'}>{place}</AppText>
+        {!!alert.residentName && <AppText variant="heading">{alert.residentName}</AppText>}
+        {!!alert.detail && (
+          <AppText>{alert.type === 'other' ? `Sent as “${alert.detail}”` : alert.detail}</AppText>
+        )}
+        {alert.state !== 'untaken' && <AlertStatus alert={alert} />}
+        <View style={styles.tags}>
+          {alert.careNoteFlag && <Tag label="Has care notes" icon="note-alert" tone="navy" />}
+          <AlertTags fold={fold} pending={pending} />
+        </View>
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  type: { flex: 1 },
+  body: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 2 },
+});

@@ -1,0 +1,19 @@
+import type { Alert, AlertWithHistory } from '@caregiver-alerts/contract';
+import type { ReactElement } from 'react';
+
+export interface AlertActionProps {
+  alert: Alert;
+  /** Null until the server has answered, as when offline. */
+  history: AlertWithHistory | null;
+}
+
+/** Each renders one `Button`, or nothing where it does not apply to the alert. */
+const ACTIONS: ((props: AlertActionProps) => ReactElement | null)[] = [];
+
+export const OtherActions = (props: AlertActionProps): ReactElement => (
+  <>
+    {ACTIONS.map((Action, index) => (
+      <Action key={index} {...props} />
+    ))}
+  </>
+);

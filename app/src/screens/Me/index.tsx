@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Avatar, Card, ListRow, RowGroup, Screen } from '../../components/common';
+import { useOverview, useSession, useUser } from '../../contexts';
+import { describeDuty } from '../../utils/duty';
+import { SignOutButton } from '../Duty/SignOutButton';
+import { ReadinessChecks } from './ReadinessChecks';
+
+export const MeScreen = (): ReactElement => {
+  const navigation = useNavigation();
+  const user = useUser();
+  const { overview } = useOverview();
+  const { serverUrl } = useSession();
+  const role = user.role === 'manager' ? 'Manager' : 'Caregiver';
+  return (
+    <Screen title="Me">
+      <Card style={styles.profile}>
+        <Avatar name={user.displayName} size={56} />
+        <View style={styles.words}>
+          <AppText variant="heading">{user.displayName}</AppText>
+          <AppText variant="small" color="muted">
+            {[role, overview?.community.name].filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {user.email}
+          </AppText>
+        </View>
+      </Card>
+      <RowGroup caption="Duty">
+        <ListRow
+          icon={user.onDuty ? 'shield-check' : 'bell-off'}
+          tone={user.onDuty ? 'green' : 'grey'}
+          title="Change duty"
+          subtitle={overview ? (describeDuty(overview) ?? 'Off duty') : undefined}
+          onPress={() => navigation.navigate('Duty')}
+        />
+      </RowGroup>
+      <ReadinessChecks />
+      <SignOutButton variant="dangerSoft" />
+      <AppText variant="small" color="muted" centered>
+        Server: {serverUrl}
+      </AppText>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconDisc } from '../../components/common';
+import { colors, spacing } from '../../config/theme';
+
+const STEPS = [
+  {
+    icon: 'bell-ring',
+    tone: 'red',
+    title: 'A resident calls',
+    detail: 'Everyone on duty for them hears it at once.',
+  },
+  {
+    icon: 'run-fast',
+    tone: 'amber',
+    title: 'One of you takes it',
+    detail: 'Until then it repeats, and reaches more people.',
+  },
+  {
+    icon: 'check',
+    tone: 'green',
+    title: 'You close it with a reason',
+    detail: 'Your colleagues see that it is handled.',
+  },
+] as const;
+
+/** Beside the form on a desk monitor. */
+export const WelcomePanel = (): ReactElement => (
+  <LinearGradient colors={[colors.navy, colors.night]} style={styles.panel}>
+    <View style={styles.content}>
+      <AppText variant="strong" color="onNightMuted">
+        Caregiver Alerts
+      </AppText>
+      <AppText variant="display" color="onFill" style={styles.promise}>
+        Every call for help, in front of someone who can answer it.
+      </AppText>
+      {STEPS.map(({ icon, tone, title, detail }) => (
+        <View key={title} style={styles.step}>
+          <IconDisc name={icon} tone={tone} />
+          <View style={styles.words}>
+            <AppText variant="strong" color="onFill">
+              {title}
+            </AppText>
+            <AppText variant="small" color="onNightMuted">
+              {detail}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  </LinearGradient>
+);
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '45%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.night,
+  },
+  content: { maxWidth: 480, gap: spacing.xl, padding: spacing.xxl },
+  promise: { marginTop: -spacing.sm, marginBottom: spacing.lg },
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  words: { flex: 1 },
+});

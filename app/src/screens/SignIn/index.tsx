@@ -1,0 +1,76 @@
+import type { CodeRequested } from '@caregiver-alerts/contract';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, Button, IconDisc, Screen } from '../../components/common';
+import { spacing } from '../../config/theme';
+import { useSession } from '../../contexts';
+import { useAbout } from '../../utils/sessionHooks';
+import { useIsDesk } from '../../utils/useIsDesk';
+import { CodeStep } from './CodeStep';
+import { DemoAccounts } from './DemoAccounts';
+import { EmailStep } from './EmailStep';
+import { ServerStep } from './ServerStep';
+import { WelcomePanel } from './WelcomePanel';
+
+const FORM_WIDTH = 440;
+
+export const SignInScreen = (): ReactElement => {
+  const { serverUrl, serverIsFixed, signedOutReason } = useSession();
+  const { about, error } = useAbout();
+  const isDesk = useIsDesk();
+  const [changingServer, setChangingServer] = useState(false);
+  const [email, setEmail] = useState('');
+  const [delivery, setDelivery] = useState<CodeRequested['delivery'] | null>(null);
+
+  const step = () => {
+    if (serverUrl === null || changingServer)
+      return <ServerStep onDone={() => setChangingServer(false)} />;
+    if (delivery)
+      return <CodeStep email={email.trim()} delivery={delivery} onBack={() => setDelivery(null)} />;
+    return (
+      <>
+        {!!error && <Banner tone="amber" icon="cloud-off-outline" title={error} />}
+        {about?.setUp === false && (
+          <Banner
+            tone="navy"
+            title="This server is not set up yet"
+            detail="Whoever installed it adds the community and its first manager with “caregiver-alerts setup”."
+          />
+        )}
+        {about?.demo && <DemoAccounts accounts={about.demo.accounts} />}
+        <EmailStep email={email} onChangeEmail={setEmail} onCodeExpected={setDelivery} />
+        {!serverIsFixed && (
+          <Button
+            label={`Server: ${serverUrl}`}
+            variant="plain"
+            onPress={() => setChangingServer(true)}
+          />
+        )}
+      </>
+    );
+  };
+
+  return (
+    <View style={styles.page}>
+      {isDesk && <WelcomePanel />}
+      <Screen maxWidth={FORM_WIDTH}>
+        <View style={styles.form}>
+          <View style={styles.brand}>
+            {!isDesk && <IconDisc name="bell-ring" size={64} tile filled />}
+            <AppText role="heading" variant="title" color="navy" centered>
+              {isDesk ? 'Sign in' : 'Caregiver Alerts'}
+            </AppText>
+          </View>
+          {!!signedOutReason && <Banner title={signedOutReason} />}
+          {step()}
+        </View>
+      </Screen>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row' },
+  form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.xl },
+  brand: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
+});
