@@ -1,5 +1,6 @@
 // Exports the app for the browser into dist/web, with small fonts and precompressed files.
 import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
@@ -50,10 +51,17 @@ const exportApp = () =>
     },
   );
 
-const shrinkFont = async file => {
+const shrinkFont = async (file, scripts) => {
   const isIcons = basename(file).startsWith('MaterialDesignIcons');
   const characters = isIcons ? await iconCharacters() : textCharacters();
-  await writeFile(file, await subsetFont(await readFile(file), characters));
+  const subset = await subsetFont(await readFile(file), characters);
+  await writeFile(file, subset);
+  // The file is named for the whole font and cached for good, so its address has to name the subset.
+  const name = basename(file);
+  const address = `${name}?${createHash('sha256').update(subset).digest('hex').slice(0, 12)}`;
+  for (const script of scripts) {
+    await writeFile(script, (await readFile(script, 'utf8')).replaceAll(name, address));
+  }
 };
 
 const precompress = async file => {
@@ -67,7 +75,8 @@ const precompress = async file => {
 await mkdir(dirname(draft), { recursive: true });
 exportApp();
 const files = (await readdir(draft, { recursive: true })).map(file => join(draft, file));
-for (const font of files.filter(file => file.endsWith('.ttf'))) await shrinkFont(font);
+const scripts = files.filter(file => file.endsWith('.js'));
+for (const font of files.filter(file => file.endsWith('.ttf'))) await shrinkFont(font, scripts);
 await Promise.all(files.filter(file => COMPRESSIBLE.test(file)).map(precompress));
 await rm(target, { recursive: true, force: true });
 await rename(draft, target);

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#0B2545" />
+    <title>Caregiver Alerts</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f2f2f7;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #0ea5e9;
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Caregiver Alerts needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,11 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+const root = join(import.meta.dirname, '../..');
+
+export const webDir = join(root, 'dist/web');
+
+/** Runs once before the browser tests, and builds only if the app has changed. */
+export const setup = () => {
+  execFileSync(process.execPath, ['scripts/build.js', 'web'], { cwd: root, stdio: 'inherit' });
+};
