@@ -9,6 +9,8 @@ export const LIMITS = {
   messageLength: 2000,
   /** Ids in one list: a group's members, a folded row's presses, one receipt. */
   idsInList: 2000,
+  /** How many of a community's recently closed alerts Activity lists. */
+  closedAlertsListed: 2000,
   codeDigits: 6,
   intervalSec: 24 * 60 * 60,
   escalationLevels: 10,

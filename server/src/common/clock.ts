@@ -1,0 +1,21 @@
+import type { IsoTime } from '@caregiver-alerts/contract';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const toIso = (epochMs: number): IsoTime => new Date(epochMs).toISOString();
+
+/** The product's time, in epoch milliseconds. Tests supply one that they move. */
+export class Clock {
+  now(): number {
+    return Date.now();
+  }
+
+  /** Runs `task` at `time`, and returns a function that cancels it. */
+  at(time: number, task: () => Promise<void> | void): () => void {
+    const timer = setTimeout(task, Math.min(Math.max(time - this.now(), 0), DAY));
+    return () => clearTimeout(timer);
+  }
+}

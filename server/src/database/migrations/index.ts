@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely';
+import * as records from './001-records';
+import * as alerts from './002-alerts';
+
+/** Run in name order. A released one is never edited: add another. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-records': records,
+  '002-alerts': alerts,
+};

@@ -1,0 +1,46 @@
+import { Migrator, sql, SqliteAdapter } from 'kysely';
+import { SetupError } from '../common/setup-error';
+import type { StorageConfig } from '../config/server-config';
+import { Database } from './database';
+import { MIGRATIONS } from './migrations';
+import { connectPostgres } from './postgres';
+import type { Queries } from './schema';
+import { connectSqlite } from './sqlite';
+
+const migrate = async (db: Queries): Promise<void> => {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  // Kysely makes migrations all-or-nothing only on PostgreSQL. Closing undoes a failed one.
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
+  if (isSqlite) await sql`begin`.execute(db);
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new SetupError(`The database could not be opened: ${(error as Error).message}`);
+  if (isSqlite) await sql`commit`.execute(db);
+};
+
+const claim = async (trx: Queries, mode: string): Promise<string> => {
+  const claimed = await trx.selectFrom('installation').select('mode').executeTakeFirst();
+  if (!claimed) await trx.insertInto('installation').values({ mode }).execute();
+  return claimed?.mode ?? mode;
+};
+
+/** Opens the database, brings its format up to date, and checks that it is this command's own. */
+export const openDatabase = async (config: StorageConfig): Promise<Database> => {
+  const connections = config.databaseUrl
+    ? connectPostgres(config.databaseUrl)
+    : connectSqlite(config);
+  const database = new Database(connections);
+  try {
+    await migrate(connections.writer);
+
+    const owner = await database.write(trx => claim(trx, config.mode));
+    if (owner !== config.mode) {
+      throw new SetupError(
+        `This database belongs to "${owner}", so "${config.mode}" will not open it. Choose another with --data or DATABASE_URL.`,
+      );
+    }
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+};

@@ -1,0 +1,136 @@
+import type { AlertEventKind, AlertType, LocationKind, Role } from '@caregiver-alerts/contract';
+import type { Generated, Kysely } from 'kysely';
+
+// One schema serves SQLite and PostgreSQL, so it keeps to text and integers.
+
+export type Flag = 0 | 1;
+export type EpochMs = number;
+export type JsonText = string;
+
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+interface Owned {
+  id: string;
+  communityId: string;
+}
+
+interface Archivable extends Owned {
+  archived: Generated<Flag>;
+}
+
+export interface Schema {
+  /** One row: whether this database is the demo's or a real one. */
+  installation: { mode: string };
+  communities: {
+    id: string;
+    name: string;
+    timezone: string;
+    repeatIntervalSec: Generated<number>;
+    escalateAfterSec: Generated<number>;
+    maxEscalationLevel: Generated<number>;
+    takenReminderSec: Generated<number>;
+    emergencyNumber: Generated<string>;
+    /** Changes with every change to the community's records, so that caches know. */
+    revision: Generated<string>;
+    presenceRevision: Generated<string>;
+  };
+  users: Archivable & {
+    /** Lower case, and unique across communities, since sign-in knows nothing else. */
+    email: string;
+    displayName: string;
+    role: Role;
+    dutyGroupIds: Generated<JsonText>;
+    onCall: Generated<Flag>;
+    /** Set while they are on duty with no phone connected. */
+    dutyEndsAt: EpochMs | null;
+  };
+  groups: Archivable & { name: string; memberIds: JsonText; escalationGroupIds: JsonText };
+  residents: Archivable & {
+    firstName: string;
+    lastName: string;
+    room: string;
+    groupId: string | null;
+    careNoteFlag: Generated<Flag>;
+    handsetId: string | null;
+  };
+  locations: Archivable & { label: string; kind: LocationKind; groupId: string | null };
+  devices: Archivable & {
+    externalDeviceId: string;
+    /** `deviceKeyOf(externalDeviceId)`, unique in its community. */
+    deviceKey: string;
+    residentId: string | null;
+    locationId: string;
+    outOfServiceUntil: EpochMs | null;
+  };
+  reasons: Archivable & { label: string };
+  handsets: Archivable & { label: string; dialNumber: string };
+  /** An archived key is a revoked one. */
+  feedKeys: Archivable & {
+    label: string;
+    keyHash: string;
+    createdAt: EpochMs;
+    lastHeartbeatAt: EpochMs | null;
+    /** When its silence is next looked at. Null until its first heartbeat. */
+    silenceDueAt: EpochMs | null;
+  };
+  typeMappings: Owned & {
+    sentType: string;
+    /** `typeKeyOf(sentType)`, unique in its community. */
+    typeKey: string;
+    mappedTo: Exclude<AlertType, 'trouble'> | 'log_only';
+  };
+  sessions: { tokenHash: string; userId: string; expiresAt: EpochMs };
+  signInCodes: { userId: string; codeHash: string; expiresAt: EpochMs; triesLeft: number };
+  alerts: Owned & {
+    sourceEventId: string;
+    createdAt: EpochMs;
+    closedAt: EpochMs | null;
+    /** Its next deadline. */
+    dueAt: EpochMs | null;
+    /** The Alert, as the wire carries it. */
+    alert: JsonText;
+    /** What the rules remember about it besides. */
+    tracking: JsonText;
+  };
+  alertEvents: {
+    alertId: string;
+    version: number;
+    kind: AlertEventKind;
+    actorId: string | null;
+    actorName: string | null;
+    at: EpochMs;
+    detail: string | null;
+  };
+  /** The residents, locations, groups and devices that any alert has named. */
+  alertReferences: { recordId: string };
+  /** Feed events that raised no alert, by a manager's choice. */
+  feedLog: Owned & {
+    at: EpochMs;
+    sourceEventId: string;
+    externalDeviceId: string;
+    sentType: string | null;
+    why: 'log_only' | 'out_of_service';
+  };
+  troubles: {
+    communityId: string;
+    /** The cause and its device or feed key. */
+    cause: string;
+    message: string;
+    alertId: string;
+    /** The cause counts as not cleared until then. */
+    standsUntil: EpochMs;
+  };
+  auditLog: Owned & {
+    at: EpochMs;
+    actorId: string | null;
+    action: string;
+    subjectId: string | null;
+    detail: string | null;
+  };
+  servers: { id: string; seenAt: EpochMs; awakeSince: EpochMs };
+  /** A row for each person with a phone connected to a server. */
+  presence: { serverId: string; userId: string; communityId: string; canSound: Flag };
+}
+
+/** The reading connection, or the transaction inside `Database.write`. */
+export type Queries = Kysely<Schema>;
