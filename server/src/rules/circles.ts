@@ -1,0 +1,39 @@
+import { note, type Draft } from './draft';
+import type { Circle, World } from './world';
+
+const sentenceList = new Intl.ListFormat('en');
+
+const peopleIn = ({ staff }: World, circle: Circle): Iterable<string> => {
+  if (circle === 'managers') return staff.managerIds;
+  if (circle === 'everyone') return staff.onDutyIds;
+  return staff.onDutyByGroup.get(circle) ?? [];
+};
+
+export const nameCircles = ({ staff }: World, circles: Circle[]): string =>
+  sentenceList.format(
+    circles.map(circle => {
+      if (circle === 'managers') return 'the managers';
+      if (circle === 'everyone') return 'everyone on duty';
+      return staff.groups.get(circle)?.name ?? 'a removed group';
+    }),
+  );
+
+/** The groups that an alert escalates to, in order. */
+export const escalationGroupsOf = ({ alert, world }: Draft): string[] =>
+  world.staff.groups.get(alert.groupId ?? '')?.escalationGroupIds ?? [];
+
+/** Adds a circle to those told, and returns the people in it who are hearing for the first time. */
+export const tell = ({ alert, tracking, world }: Draft, circle: Circle): string[] => {
+  if (!tracking.circles.includes(circle)) tracking.circles = [...tracking.circles, circle];
+  const added = [...peopleIn(world, circle)].filter(id => !alert.notifiedUserIds.includes(id));
+  if (added.length > 0) alert.notifiedUserIds = [...alert.notifiedUserIds, ...added];
+  return added;
+};
+
+/** Whoever comes on duty gets the open alerts that would have reached them. */
+export const tellLatecomers = (draft: Draft): void => {
+  const added = draft.tracking.circles.flatMap(circle => tell(draft, circle));
+  if (added.length === 0) return;
+  const names = added.map(id => draft.world.staff.users.get(id)?.displayName ?? '');
+  note(draft, 'notified', { detail: `Told ${sentenceList.format(names)} as they came on duty.` });
+};

@@ -1,0 +1,40 @@
+import type { AlertEventName } from '@caregiver-alerts/contract';
+import type { Draft } from './draft';
+import type { Push } from './world';
+
+/** Who hears of a change, and by which event. Nobody gets two, but for a reminder with a change. */
+export const pushesFor = (draft: Draft): Push[] => {
+  const { alert, before, headline, remindedIds, world } = draft;
+  const { users, managerIds, restingByGroup } = world.staff;
+  const pushes: Push[] = [];
+  const reached = new Set<string>();
+
+  const push = (event: AlertEventName, candidates: readonly (string | null)[]): void => {
+    const userIds: string[] = [];
+    for (const id of candidates) {
+      if (id === null || reached.has(id) || users.get(id)?.archived !== false) continue;
+      reached.add(id);
+      userIds.push(id);
+    }
+    if (userIds.length > 0) pushes.push({ event, userIds });
+  };
+
+  const concerned = [...alert.notifiedUserIds, ...managerIds, before.ownerId, alert.ownerId];
+  const newlyTold = alert.notifiedUserIds
+    .slice(before.notifiedUserIds.length)
+    .filter(id => !remindedIds.includes(id));
+
+  if (headline !== 'alert:new') push(draft.escalated ? 'alert:escalated' : 'alert:new', newlyTold);
+  if (headline) push(headline, concerned);
+
+  const reminded = remindedIds.filter(id => users.get(id)?.archived === false);
+  if (reminded.length > 0) pushes.push({ event: 'alert:reminder', userIds: reminded });
+  for (const id of reminded) reached.add(id);
+
+  push('alert:new', draft.resentIds);
+
+  if (headline || newlyTold.length > 0) {
+    push('activity:changed', [...concerned, ...(restingByGroup.get(alert.groupId ?? '') ?? [])]);
+  }
+  return pushes;
+};

@@ -1,0 +1,47 @@
+import { returnToUntaken } from './actions';
+import { tellLatecomers } from './circles';
+import { conclude } from './conclude';
+import { draftOf } from './draft';
+import { applyEscalation } from './escalation';
+import { applyReminder } from './reminders';
+import { applyResending, awaitedIds } from './resending';
+import { applySafetyNet } from './safety-net';
+import type { AlertRecord, Outcome, World } from './world';
+
+/** What has just happened, beyond what the world shows. */
+export interface News {
+  cameOnDuty?: readonly string[];
+  wentOffDuty?: readonly string[];
+  /** People whose phones have raised the alarm for this alert. */
+  confirmedBy?: readonly string[];
+}
+
+/** Brings an alert up to date with the time, the settings and who is on duty and connected. */
+export const review = (record: AlertRecord, world: World, news: News = {}): Outcome => {
+  const draft = draftOf(record, world);
+  const { alert } = draft;
+  if (alert.state === 'closed') return conclude(draft);
+
+  // A receipt counts only from someone who was told and is on duty.
+  const confirmed = news.confirmedBy?.filter(
+    id => world.staff.onDutyIds.has(id) && alert.notifiedUserIds.includes(id),
+  );
+  if (confirmed?.length)
+    alert.receivedUserIds = [...new Set([...alert.receivedUserIds, ...confirmed])];
+
+  if (alert.ownerId && news.wentOffDuty?.includes(alert.ownerId)) {
+    returnToUntaken(draft, { detail: `${alert.ownerName} went off duty.` });
+  }
+  tellLatecomers(draft);
+
+  if (alert.state === 'untaken') {
+    applyEscalation(draft);
+    applySafetyNet(draft);
+    applyResending(draft);
+    // Someone told while off duty has not heard it yet.
+    const back = awaitedIds(draft).filter(id => news.cameOnDuty?.includes(id));
+    draft.resentIds = [...draft.resentIds, ...back];
+  }
+  applyReminder(draft);
+  return conclude(draft);
+};
