@@ -1,0 +1,66 @@
+// Builds into dist/ whichever of the server and the web app has changed since its last build.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+process.chdir(join(import.meta.dirname, '..'));
+
+const filesAt = path =>
+  statSync(path).isDirectory()
+    ? readdirSync(path)
+        .sort()
+        .flatMap(name => filesAt(join(path, name)))
+    : [path];
+
+const fingerprintOf = paths => {
+  const hash = createHash('sha256');
+  for (const file of paths.filter(existsSync).flatMap(filesAt))
+    hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+};
+
+const buildServer = async () => {
+  const { build } = await import('rolldown');
+  await build({
+    input: 'server/src/cli/main.ts',
+    tsconfig: 'server/tsconfig.json',
+    platform: 'node',
+    external: id =>
+      /^[@a-z]/.test(id) && !/^(server\/|@caregiver-alerts\/|@oxc-project\/|[a-z]:\\)/i.test(id),
+    output: { file: 'dist/cli.js', banner: '#!/usr/bin/env node' },
+  });
+};
+
+const buildWeb = () =>
+  execFileSync(process.execPath, ['scripts/build-web.js'], { stdio: ['ignore', 2, 2] });
+
+const shared = ['contract/src', 'package-lock.json'];
+const parts = {
+  server: { output: 'dist/cli.js', build: buildServer, inputs: ['server/src', 'scripts/build.js'] },
+  web: {
+    output: 'dist/web/index.html',
+    build: buildWeb,
+    inputs: [
+      'app/src',
+      'app/public',
+      'app/App.tsx',
+      'app/index.ts',
+      'app/app.config.ts',
+      'scripts/build-web.js',
+    ],
+  },
+};
+
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(parts);
+mkdirSync('dist', { recursive: true });
+for (const name of wanted) {
+  const { output, build, inputs } = parts[name];
+  const stamp = `dist/${name}.fingerprint`;
+  const fingerprint = fingerprintOf([...inputs, ...shared]);
+  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint)
+    continue;
+  console.error(`Building the ${name}…`);
+  await build();
+  writeFileSync(stamp, fingerprint);
+}

@@ -1,0 +1,8 @@
+import { Module } from '@nestjs/common';
+import { AlertActions } from './alert-actions.service';
+import { AlertViews } from './alert-views.service';
+import { AlertsController } from './alerts.controller';
+import { Receipts } from './receipts.service';
+
+@Module({ controllers: [AlertsController], providers: [AlertActions, AlertViews, Receipts] })
+export class AlertsModule {}

@@ -1,0 +1,48 @@
+import { LIMITS } from '@caregiver-alerts/contract';
+import { BadRequestException, Injectable } from '@nestjs/common';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { gathering } from '../database/batches';
+import { findByIds } from '../engine/alert-store';
+import { Engine } from '../engine/engine.service';
+import { Realtime } from '../realtime/realtime.service';
+
+/** Lets an alert's receipts share one write. The safety net waits 15 s, so nothing is lost by it. */
+const GATHER_MS = 25;
+
+interface Receipt {
+  userId: string;
+  alertIds: string[];
+}
+
+const isIdList = (value: unknown): value is string[] =>
+  Array.isArray(value) &&
+  value.length <= LIMITS.idsInList &&
+  value.every(id => typeof id === 'string');
+
+@Injectable()
+export class Receipts {
+  private readonly store = gathering<Receipt, void>(async take => {
+    await sleep(GATHER_MS);
+    await this.engine.run(async ledger => {
+      const confirmers = new Map<string, string[]>();
+      for (const { userId, alertIds } of take()) {
+        for (const id of alertIds) confirmers.set(id, [...(confirmers.get(id) ?? []), userId]);
+      }
+      // The rules count only people who were told, which also rules out other communities.
+      for (const record of await findByIds(ledger.trx, [...confirmers.keys()])) {
+        await ledger.review(record, { confirmedBy: confirmers.get(record.alert.id) });
+      }
+    });
+    return [];
+  });
+
+  constructor(
+    private readonly engine: Engine,
+    realtime: Realtime,
+  ) {
+    realtime.handle('alert:receipt', ({ userId }, { alertIds }) => {
+      if (isIdList(alertIds)) return this.store({ userId, alertIds });
+      throw new BadRequestException(`alertIds must be a list of ${LIMITS.idsInList} ids at most.`);
+    });
+  }
+}

@@ -1,0 +1,37 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { AlertsModule } from './alerts/alerts.module';
+import { AccessGuard } from './auth/access.guard';
+import { Clock } from './common/clock';
+import { RefusalFilter } from './common/refusal.filter';
+import { validationPipe } from './common/validation.pipe';
+import { ServerConfig } from './config/server-config';
+import { Database } from './database/database';
+import { DutyModule } from './duty/duty.module';
+import { EngineModule } from './engine/engine.module';
+import { FeedModule } from './feed/feed.module';
+import { HealthController } from './health/health.controller';
+
+@Module({
+  imports: [EngineModule, AlertsModule, DutyModule, FeedModule],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_FILTER, useClass: RefusalFilter },
+    { provide: APP_PIPE, useValue: validationPipe },
+  ],
+})
+export class AppModule {
+  static with(config: ServerConfig, database: Database, clock: Clock): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      providers: [
+        { provide: ServerConfig, useValue: config },
+        { provide: Database, useValue: database },
+        { provide: Clock, useValue: clock },
+      ],
+      exports: [ServerConfig, Database, Clock],
+    };
+  }
+}

@@ -1,0 +1,108 @@
+import type { GroupCover, OutOfServiceNotice, Overview } from '@caregiver-alerts/contract';
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../auth/access';
+import { Clock, toIso } from '../common/clock';
+import { Database } from '../database/database';
+import { selectDevices } from '../feed/devices';
+import { RevisionCache } from '../roster/revision-cache';
+import { Rosters } from '../roster/rosters.service';
+import { isLiveGroup, mayCover } from '../rules/staff';
+
+type Lists = Pick<Overview, 'reasons' | 'handsets'> & {
+  outOfService: (OutOfServiceNotice & { groupIds: (string | null)[] })[];
+};
+
+const current = <Row>(row: Row): Omit<Row, 'archived'> & { archived: boolean } => ({
+  ...row,
+  archived: false,
+});
+
+@Injectable()
+export class Overviews {
+  // Every phone asks at once after an outage.
+  private readonly lists = new RevisionCache<Lists>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly rosters: Rosters,
+  ) {}
+
+  async of(caller: Caller): Promise<Overview> {
+    const { user, roster, revisions } = caller;
+    const now = toIso(this.clock.now());
+    const lists = await this.lists.get(user.communityId, revisions.revision, () =>
+      this.loadLists(user.communityId),
+    );
+    const concernsUser = (groupIds: (string | null)[]): boolean => {
+      const groupId = groupIds.find(id => isLiveGroup(roster, id));
+      return !groupId || mayCover(roster, user, groupId);
+    };
+    return {
+      now,
+      user,
+      community: roster.community,
+      groups: await this.coverFor(caller),
+      reasons: lists.reasons,
+      handsets: lists.handsets,
+      outOfService: lists.outOfService
+        .filter(notice => notice.until > now && concernsUser(notice.groupIds))
+        .map(({ groupIds, ...notice }) => notice),
+      standingTroubles:
+        user.role === 'manager' ? await this.standingTroubles(user.communityId) : [],
+    };
+  }
+
+  private async coverFor({ user, roster, revisions }: Caller): Promise<GroupCover[]> {
+    const connected = await this.rosters.connectedAt(this.database.read, revisions);
+    return [...roster.groups.values()]
+      .filter(group => mayCover(roster, user, group.id))
+      .map(({ id, name }) => {
+        const onDutyUserIds = [...(roster.onDutyByGroup.get(id) ?? [])];
+        const covered = onDutyUserIds.some(userId => connected.get(userId)?.canSound);
+        return { id, name, onDutyUserIds, covered };
+      });
+  }
+
+  private async loadLists(communityId: string): Promise<Lists> {
+    const { read } = this.database;
+    const isOffered = { communityId, archived: 0 } as const;
+    const [reasons, handsets, devices] = await Promise.all([
+      read
+        .selectFrom('reasons')
+        .selectAll()
+        .where(is => is.and(isOffered))
+        .orderBy('label')
+        .execute(),
+      read
+        .selectFrom('handsets')
+        .selectAll()
+        .where(is => is.and(isOffered))
+        .orderBy('label')
+        .execute(),
+      selectDevices(read, communityId).where('outOfServiceUntil', '>', this.clock.now()).execute(),
+    ]);
+    return {
+      reasons: reasons.map(current),
+      handsets: handsets.map(current),
+      outOfService: devices.map(device => ({
+        deviceId: device.id,
+        externalDeviceId: device.externalDeviceId,
+        room: device.room,
+        locationLabel: device.locationLabel,
+        until: toIso(device.outOfServiceUntil ?? 0),
+        groupIds: [device.residentGroupId, device.locationGroupId],
+      })),
+    };
+  }
+
+  private async standingTroubles(communityId: string): Promise<string[]> {
+    const rows = await this.database.read
+      .selectFrom('troubles')
+      .select('message')
+      .where('communityId', '=', communityId)
+      .where('standsUntil', '>', this.clock.now())
+      .execute();
+    return rows.map(row => row.message);
+  }
+}

@@ -1,0 +1,76 @@
+import { Injectable } from '@nestjs/common';
+import { v7 as timeOrderedId } from 'uuid';
+import { HOUR } from '../common/clock';
+import type { Ledger } from '../engine/ledger';
+import { Realtime } from '../realtime/realtime.service';
+import { raise, type Place } from '../rules/raise';
+import { mayRaiseTroubleAgain } from '../rules/trouble';
+import { nowhere } from './devices';
+
+export interface Trouble {
+  communityId: string;
+  /** One alert is open at a time for each. */
+  cause: string;
+  message: string;
+  /** Set when a real call may be behind it, so that the device's group is told too. */
+  place?: Place;
+}
+
+export const silenceOf = (keyId: string): string => `silent:${keyId}`;
+export const refusalsOf = (keyId: string): string => `refused:${keyId}`;
+
+/** The system reports its own trouble as an alert, through the same engine. */
+@Injectable()
+export class Troubles {
+  constructor(private readonly realtime: Realtime) {}
+
+  async report(ledger: Ledger, { communityId, cause, message, place }: Trouble): Promise<void> {
+    const { trx, now } = ledger;
+    const last = await trx
+      .selectFrom('troubles')
+      .leftJoin('alerts', 'alerts.id', 'troubles.alertId')
+      .select(['alertId', 'standsUntil', 'closedAt'])
+      .where('troubles.communityId', '=', communityId)
+      .where('cause', '=', cause)
+      .executeTakeFirst();
+
+    let alertId = last?.alertId;
+    if (!alertId || !last || mayRaiseTroubleAgain(last, now)) {
+      alertId = timeOrderedId();
+      const call = {
+        id: alertId,
+        sourceEventId: `trouble:${alertId}`,
+        type: 'trouble' as const,
+        occurredAt: null,
+        detail: message,
+        place: place ?? nowhere('Safety system feed'),
+      };
+      ledger.enter(raise(call, await ledger.worldOf(communityId)));
+      await this.refreshBanner(ledger, communityId);
+    }
+
+    // A device's trouble never stands: each post after its alert is closed may be a new call.
+    const state = { message, alertId, standsUntil: place ? 0 : now + HOUR };
+    await trx
+      .insertInto('troubles')
+      .values({ communityId, cause, ...state })
+      .onConflict(conflict => conflict.columns(['communityId', 'cause']).doUpdateSet(state))
+      .execute();
+  }
+
+  async clear(ledger: Ledger, communityId: string, causes: string[]): Promise<void> {
+    const { numUpdatedRows } = await ledger.trx
+      .updateTable('troubles')
+      .set({ standsUntil: 0 })
+      .where('communityId', '=', communityId)
+      .where('cause', 'in', causes)
+      .where('standsUntil', '>', 0)
+      .executeTakeFirst();
+    if (numUpdatedRows > 0) await this.refreshBanner(ledger, communityId);
+  }
+
+  private async refreshBanner(ledger: Ledger, communityId: string): Promise<void> {
+    const { managerIds } = (await ledger.worldOf(communityId)).staff;
+    ledger.afterCommit(() => this.realtime.send([...managerIds], 'overview:changed'));
+  }
+}

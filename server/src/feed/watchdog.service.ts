@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import { SECOND } from '../common/clock';
+import { Deadlines } from '../engine/deadlines.service';
+import { Engine } from '../engine/engine.service';
+import type { Ledger } from '../engine/ledger';
+import { FEED_SILENCE_MS } from '../rules/trouble';
+import { keyRefused, type Sender } from './feed-senders.service';
+import { refusalsOf, silenceOf, Troubles } from './troubles.service';
+
+const RECHECK_MS = 30 * SECOND;
+
+/** Notices when a safety system that sends heartbeats falls silent. */
+@Injectable()
+export class Watchdog {
+  constructor(
+    private readonly engine: Engine,
+    private readonly troubles: Troubles,
+    deadlines: Deadlines,
+  ) {
+    deadlines.onDue('feedKeys', () => engine.run(ledger => this.reportSilence(ledger)));
+  }
+
+  heartbeat({ keyId, communityId }: Sender): Promise<void> {
+    return this.engine.run(async ledger => {
+      const { numUpdatedRows } = await ledger.trx
+        .updateTable('feedKeys')
+        .set({ lastHeartbeatAt: ledger.now, silenceDueAt: ledger.now + FEED_SILENCE_MS })
+        .where('id', '=', keyId)
+        .where('archived', '=', 0)
+        .executeTakeFirst();
+      if (numUpdatedRows === 0n) throw keyRefused();
+      await this.troubles.clear(ledger, communityId, [silenceOf(keyId)]);
+    });
+  }
+
+  /** A call that we understood shows that its sender is alive and well. */
+  async noteCall(ledger: Ledger, { keyId, communityId }: Sender): Promise<void> {
+    await ledger.trx
+      .updateTable('feedKeys')
+      .set({ silenceDueAt: ledger.now + FEED_SILENCE_MS })
+      .where('id', '=', keyId)
+      .where('silenceDueAt', 'is not', null)
+      .execute();
+    await this.troubles.clear(ledger, communityId, [silenceOf(keyId), refusalsOf(keyId)]);
+  }
+
+  private async reportSilence(ledger: Ledger): Promise<void> {
+    const keys = await ledger.trx
+      .selectFrom('feedKeys')
+      .select(['id', 'communityId', 'label', 'archived'])
+      .where('silenceDueAt', '<=', ledger.now)
+      .execute();
+    for (const { id, communityId, label, archived } of keys) {
+      const silenceDueAt = archived ? null : ledger.now + RECHECK_MS;
+      await ledger.trx.updateTable('feedKeys').set({ silenceDueAt }).where('id', '=', id).execute();
+      const cause = silenceOf(id);
+      const message = `The feed "${label}" has stopped sending heartbeats, so calls may not be arriving.`;
+      if (archived) await this.troubles.clear(ledger, communityId, [cause]);
+      else await this.troubles.report(ledger, { communityId, cause, message });
+    }
+  }
+}

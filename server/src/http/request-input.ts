@@ -1,0 +1,30 @@
+import { BadRequestException } from '@nestjs/common';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { parseJsonObject, tidyJson } from '../common/json-body';
+
+/** Every body is JSON, whatever its Content-Type says: panels and `curl` often get that wrong. */
+export const acceptJsonBodies = (fastify: FastifyInstance): void => {
+  fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser(
+    '*',
+    { parseAs: 'buffer' },
+    async (request: FastifyRequest, bytes: Buffer) => {
+      const text = bytes.toString();
+      // The feed reads its own, since a body that it cannot read must raise trouble.
+      return request.routeOptions.url?.startsWith('/feed/')
+        ? text
+        : tidyJson(parseJsonObject(text));
+    },
+  );
+
+  fastify.addHook('onRequest', (request, reply, next) => {
+    // Answers hold resident data, which must not outlive a browser tab.
+    void reply.header('cache-control', 'no-store');
+    if (request.headers['content-type']) request.headers['content-type'] = 'application/json';
+    next(
+      request.url.includes('%00')
+        ? new BadRequestException('The address holds a NUL character.')
+        : undefined,
+    );
+  });
+};

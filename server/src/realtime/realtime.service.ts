@@ -1,0 +1,174 @@
+import {
+  LIMITS,
+  type Handshake,
+  type PhoneEvents,
+  type Refusal,
+  type ServerEvents,
+} from '@caregiver-alerts/contract';
+import { HttpException, Injectable } from '@nestjs/common';
+import { EventEmitter } from 'node:events';
+import type { Server as HttpServer } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { Server, type Socket } from 'socket.io';
+import { Sessions } from '../auth/sessions.service';
+import { SECOND } from '../common/clock';
+import { isRecord, tidyJson } from '../common/json-body';
+import { log } from '../common/log';
+import { ServerConfig } from '../config/server-config';
+import { CannotStoreException } from '../database/database';
+import { openPostgresRelay, type Relay } from './postgres-relay';
+
+/** One connected app. Its person's role and duty can change, so look those up when needed. */
+export interface Phone {
+  socketId: string;
+  userId: string;
+  communityId: string;
+  tokenHash: string;
+  canSound: boolean;
+}
+
+type PhoneHandler = (phone: Phone, payload: Record<string, unknown>) => Promise<unknown>;
+
+interface PhoneLifecycle {
+  connected: [Phone];
+  disconnected: [Phone];
+  /** Events between servers may have been lost. */
+  relayLoss: [];
+}
+
+const asRefusal = (error: unknown): Refusal & { status: number } => {
+  if (!(error instanceof HttpException)) log.error({ err: error }, 'socket request failed');
+  const refusal = error instanceof HttpException ? error : new CannotStoreException();
+  return { message: refusal.message, status: refusal.getStatus() };
+};
+
+/** The Socket.IO server. A socket is in a room for its user, its community and its token. */
+@Injectable()
+export class Realtime extends EventEmitter<PhoneLifecycle> {
+  readonly handlers = new Map<string, PhoneHandler>();
+  private readonly io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    allowRequest: (_, decide) => decide(null, !this.closed),
+    // Together these notice a dead link within 15 s.
+    pingInterval: 7 * SECOND,
+    pingTimeout: 8 * SECOND,
+    connectTimeout: 20 * SECOND,
+    maxHttpBufferSize: LIMITS.bodyBytes,
+  });
+  private readonly links = new Set<Duplex>();
+  private relay: Relay | undefined;
+  private closed = false;
+
+  constructor(
+    private readonly sessions: Sessions,
+    private readonly config: ServerConfig,
+  ) {
+    super();
+  }
+
+  attach(httpServer: HttpServer): void {
+    if (this.config.databaseUrl) {
+      this.relay = openPostgresRelay(this.config.databaseUrl, () => this.emit('relayLoss'));
+      this.io.adapter(this.relay.adapter);
+    }
+    this.io.use((socket, next) => {
+      this.identify(socket).then(
+        () => next(),
+        error => {
+          const refusal = asRefusal(error);
+          next(Object.assign(new Error(refusal.message), { data: refusal }));
+        },
+      );
+    });
+    this.io.on('connection', socket => this.welcome(socket));
+    this.io.attach(httpServer);
+    httpServer.on('upgrade', (_, link) => {
+      this.links.add(link.once('close', () => this.links.delete(link)));
+    });
+    // The upgrade request would otherwise be kept for as long as the phone is connected.
+    this.io.engine.on('connection', link => (link.request = null));
+  }
+
+  /** Drops each link without a goodbye, since a client never retries after being told to go. */
+  async close(): Promise<void> {
+    this.closed = true;
+    this.io.engine?.close();
+    for (const link of this.links) link.destroy();
+    await this.io.sockets.adapter.close();
+    await this.relay?.close();
+  }
+
+  /** What the handler returns, or its refusal as `{message, status}`, is the event's acknowledgement. */
+  handle(event: keyof PhoneEvents, handler: PhoneHandler): void {
+    this.handlers.set(event, handler);
+  }
+
+  /** Sends to each phone of these users, communities or sockets, on any server. */
+  send<Event extends keyof ServerEvents>(
+    ids: string[],
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void {
+    // To Socket.IO, no room means everyone.
+    if (ids.length > 0) this.io.to(ids).emit<string>(event, ...payload);
+  }
+
+  /** Sends to one phone of this server, or to all of them, without the database's help. */
+  sendHere<Event extends keyof ServerEvents>(
+    phone: Phone | 'all',
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void {
+    const target = phone === 'all' ? this.io.local : this.io.local.to(phone.socketId);
+    target.emit<string>(event, ...payload);
+  }
+
+  sendEverywhere(event: 'server:resync'): void {
+    this.io.emit(event);
+  }
+
+  /** Closes the sockets of a user, or of a token's hash, on every server. */
+  disconnect(id: string): void {
+    this.io.in(id).disconnectSockets(true);
+  }
+
+  phonesHere(): Phone[] {
+    return Array.from(this.io.sockets.sockets.values(), socket => socket.data);
+  }
+
+  private async identify(socket: Socket): Promise<void> {
+    const { token, canSound }: Partial<Handshake> = socket.handshake.auth;
+    const { user, tokenHash } = await this.sessions.identify(token);
+    socket.data = {
+      socketId: socket.id,
+      userId: user.id,
+      communityId: user.communityId,
+      tokenHash,
+      canSound: canSound !== false,
+    } satisfies Phone;
+  }
+
+  private welcome(socket: Socket): void {
+    const phone: Phone = socket.data;
+    void socket.join([phone.userId, phone.communityId, phone.tokenHash]);
+    socket.onAny((event, ...args) => void this.dispatch(phone, event, args));
+    socket.on('disconnect', () => this.emit('disconnected', phone));
+    this.emit('connected', phone);
+  }
+
+  private async dispatch(phone: Phone, event: string, args: unknown[]): Promise<void> {
+    const [payload] = args;
+    const acknowledge = args.at(-1);
+    let answer: unknown;
+    try {
+      const handler = this.handlers.get(event);
+      if (!handler) throw new HttpException('The server does not know that event.', 404);
+      if (!isRecord(payload)) throw new HttpException('An event carries one JSON object.', 400);
+      answer = await handler(phone, tidyJson(payload) as typeof payload);
+    } catch (error) {
+      answer = asRefusal(error);
+    }
+    if (typeof acknowledge === 'function') acknowledge(answer);
+  }
+}

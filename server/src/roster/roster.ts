@@ -1,0 +1,60 @@
+import type { Community, Group, User } from '@caregiver-alerts/contract';
+import type { Selectable } from 'kysely';
+import type { Queries, Schema } from '../database/schema';
+import { indexStaff, type Staff } from '../rules/staff';
+
+/** A community's settings, people and groups, archived ones too. Shared, so never changed. */
+export interface Roster extends Staff {
+  community: Community;
+}
+
+export const toGroup = (row: Selectable<Schema['groups']>): Group => ({
+  ...row,
+  memberIds: JSON.parse(row.memberIds),
+  escalationGroupIds: JSON.parse(row.escalationGroupIds),
+  archived: row.archived === 1,
+});
+
+const toUser = (row: Selectable<Schema['users']>, groups: Group[]): User => {
+  const dutyGroupIds: string[] = JSON.parse(row.dutyGroupIds);
+  return {
+    id: row.id,
+    communityId: row.communityId,
+    email: row.email,
+    displayName: row.displayName,
+    role: row.role,
+    groupIds: groups
+      .filter(group => !group.archived && group.memberIds.includes(row.id))
+      .map(group => group.id),
+    dutyGroupIds,
+    onCall: row.onCall === 1,
+    onDuty: row.onCall === 1 || dutyGroupIds.length > 0,
+    pushToken: null,
+    callUserId: row.id,
+    archived: row.archived === 1,
+  };
+};
+
+/** Reads it afresh. `Rosters` has a cached one. */
+export const loadRoster = async (db: Queries, communityId: string): Promise<Roster> => {
+  const { revision, presenceRevision, ...community } = await db
+    .selectFrom('communities')
+    .selectAll()
+    .where('id', '=', communityId)
+    .executeTakeFirstOrThrow();
+  const groupRows = await db
+    .selectFrom('groups')
+    .selectAll()
+    .where('communityId', '=', communityId)
+    .orderBy('name')
+    .execute();
+  const userRows = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('communityId', '=', communityId)
+    .orderBy('displayName')
+    .execute();
+  const groups = groupRows.map(toGroup);
+  const users = userRows.map(row => toUser(row, groups));
+  return { community, ...indexStaff(users, groups) };
+};

@@ -1,0 +1,76 @@
+import 'reflect-metadata';
+import { LIMITS } from '@caregiver-alerts/contract';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module';
+import { Clock, SECOND } from './common/clock';
+import type { ServerConfig } from './config/server-config';
+import type { Database } from './database/database';
+import { openDatabase } from './database/open-database';
+import { lockDataDir } from './database/sqlite';
+import { serveApiDocs } from './http/api-docs';
+import { acceptJsonBodies } from './http/request-input';
+import { serveWebApp } from './http/web-app';
+import { Realtime } from './realtime/realtime.service';
+
+export interface RunningServer {
+  app: NestFastifyApplication;
+  url: string;
+  /** Finishes the requests under way, then closes the database. */
+  stop: () => Promise<void>;
+}
+
+/** Room for every phone to reconnect at once. */
+const CONNECTION_BACKLOG = 4096;
+
+const createApp = async (
+  config: ServerConfig,
+  database: Database,
+  clock: Clock,
+): Promise<NestFastifyApplication> => {
+  const options = {
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30 * SECOND,
+    // Only the proxy next to us is believed, so a caller cannot choose its own address.
+    trustProxy: config.behindProxy ? 1 : false,
+    routerOptions: { ignoreTrailingSlash: true },
+  };
+  const adapter = new FastifyAdapter(config.tls ? { ...options, https: config.tls } : options);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.with(config, database, clock),
+    adapter,
+    {
+      logger: ['error'],
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
+  const fastify = app.getHttpAdapter().getInstance();
+  acceptJsonBodies(fastify);
+  if (config.webDir) await serveWebApp(fastify, config.webDir);
+  serveApiDocs(app);
+  app.get(Realtime).attach(app.getHttpServer());
+  return app;
+};
+
+export const startServer = async (
+  config: ServerConfig,
+  clock = new Clock(),
+): Promise<RunningServer> => {
+  const closers: (() => unknown)[] = [];
+  const stop = async (): Promise<void> => {
+    for (const close of closers.splice(0).reverse()) await close();
+  };
+  try {
+    if (!config.databaseUrl) closers.push(lockDataDir(config.dataDir));
+    const database = await openDatabase(config);
+    closers.push(() => database.close());
+    const app = await createApp(config, database, clock);
+    closers.push(() => app.close());
+    await app.listen({ port: config.port, host: config.host, backlog: CONNECTION_BACKLOG });
+    return { app, url: await app.getUrl(), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+};
