@@ -1,5 +1,3 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
-  test: { projects: ['server/vitest.*config.ts', 'app/vitest.config.ts', 'e2e/vitest.config.ts'] },
-});
+export default defineConfig({ test: { projects: ['{server,app,e2e}/vitest.*config.ts'] } });

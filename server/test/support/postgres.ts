@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import pg from 'pg';
+import { freePort } from './free-port.ts';
+
+const DEBIAN = '/usr/lib/postgresql';
+
+/** The folder that holds `initdb` and `pg_ctl`. */
+export const findPostgres = () =>
+  [
+    ...(process.env.PATH ?? '').split(delimiter),
+    ...(existsSync(DEBIAN) ? readdirSync(DEBIAN).map(version => join(DEBIAN, version, 'bin')) : []),
+  ].find(folder => existsSync(join(folder, 'initdb')));
+
+const idOfNobody = flag => Number(execFileSync('id', [flag, 'nobody']));
+
+/** A throwaway PostgreSQL server on loopback. */
+export const startPostgres = async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'alerts-postgres-'));
+  // PostgreSQL refuses to run as root.
+  const owner = process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : {};
+  if (owner.uid) chownSync(folder, owner.uid, owner.gid);
+  const run = (command, ...args) =>
+    execFileSync(join(findPostgres(), command), ['-D', join(folder, 'data'), ...args], {
+      ...owner,
+      cwd: folder,
+      stdio: 'ignore',
+    });
+
+  const port = await freePort();
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200`;
+  const start = () => run('pg_ctl', '-w', '-l', join(folder, 'log'), '-o', settings, 'start');
+  const halt = () => run('pg_ctl', '-w', '-m', 'fast', 'stop');
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}`,
+    start,
+    halt,
+    stop: () => {
+      if (existsSync(join(folder, 'data', 'postmaster.pid'))) halt();
+      rmSync(folder, { recursive: true });
+    },
+  };
+};
+
+/** Returns the address of a new, empty database. */
+export const createDatabase = async serverUrl => {
+  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(`${serverUrl}/postgres`);
+  await client.connect();
+  await client.query(`create database ${name}`).finally(() => client.end());
+  return `${serverUrl}/${name}`;
+};

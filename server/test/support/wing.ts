@@ -1,0 +1,24 @@
+import { startHome } from './test-server';
+
+/**
+ * The usual scene, all fictional. Edith lives in East, where Ana and Ben are on duty. East escalates
+ * to West (Cleo), then to North (Dev). The manager is off duty, and no phone is connected yet.
+ */
+export const startWing = async (settings = {}, options = {}) => {
+  const home = await startHome({ settings, ...options });
+  const west = await home.addGroup('West');
+  const north = await home.addGroup('North');
+  const east = await home.addGroup('East', [west, north]);
+  return {
+    home,
+    east,
+    west,
+    north,
+    manager: home.manager,
+    ana: await home.addCaregiver('Ana', [east]),
+    ben: await home.addCaregiver('Ben', [east]),
+    cleo: await home.addCaregiver('Cleo', [west]),
+    dev: await home.addCaregiver('Dev', [north]),
+    edith: await home.addResident(east),
+  };
+};

@@ -1,0 +1,12 @@
+import { defineProject } from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'server',
+    include: ['test/**/*.test.ts'],
+    exclude: ['**/*.postgres.test.ts'],
+    env: { LOG_LEVEL: 'silent' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
