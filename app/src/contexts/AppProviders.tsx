@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { thisPhone } from '../services/thisPhone';
 import { PhoneContext } from './PhoneContext';
 
 interface AppProvidersProps {
@@ -6,5 +8,11 @@ interface AppProvidersProps {
 }
 
 export const AppProviders = ({ children }: AppProvidersProps): ReactElement => (
-  <PhoneContext value={null}>{children}</PhoneContext>
+  <PhoneContext value={thisPhone}>
+    <View style={styles.fill} onTouchStart={thisPhone.lock.noteTouch}>
+      {children}
+    </View>
+  </PhoneContext>
 );
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

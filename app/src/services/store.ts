@@ -41,3 +41,22 @@ export const createStore = <T extends object>(initial: T): Store<T> => {
     },
   };
 };
+
+export const sameJson = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a) === JSON.stringify(b);
+
+/** Calls `listener` when one part of a store's state changes. */
+export const watch = <T, Part>(
+  store: Readable<T>,
+  select: (state: T) => Part,
+  listener: (part: Part) => void,
+): Unsubscribe => {
+  let last = select(store.get());
+  return store.subscribe(() => {
+    const part = select(store.get());
+    if (!Object.is(part, last)) listener((last = part));
+  });
+};
+
+/** Unique enough for lists that never leave the device. */
+export const localId = (): string => Math.random().toString(36).slice(2);

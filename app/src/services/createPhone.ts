@@ -1,0 +1,98 @@
+import type { Overview } from '@caregiver-alerts/contract';
+import { createAlertBook } from './alerts/alertBook';
+import { createAlerts } from './alerts/alerts';
+import { createActionQueue } from './alerts/queue';
+import { createApi } from './api/client';
+import { createNotices } from './notices';
+import { startDelivery } from './notifications/delivery';
+import { createNotifier } from './notifications/notifier';
+import { createReadiness } from './notifications/readiness';
+import type { Device } from './platform/types';
+import { createDuty } from './session/duty';
+import { createLock } from './session/lock';
+import { createSession } from './session/session';
+import { createSessionStore } from './session/state';
+import { createLink } from './socket/link';
+import { createSync } from './socket/sync';
+import { createCache } from './storage/cache';
+import { createStore } from './store';
+import { type Clock, ignore } from './timing';
+import type { Phone } from './types';
+
+/** Starts everything between the socket and the speaker. It holds no state outside itself. */
+export const createPhone = (device: Device): Phone => {
+  let running = true;
+  const clock: Clock = {
+    now: () => device.clock.now(),
+    after: (ms, run) => device.clock.after(ms, () => running && run()),
+  };
+  const serverClock = { offset: 0 };
+  const now = (): number => clock.now() + serverClock.offset;
+
+  const session = createSessionStore(device.fixedServerUrl);
+  const overview = createStore<{ overview: Overview | null }>({ overview: null });
+  const book = createAlertBook(clock);
+  const notices = createNotices();
+  const notifier = createNotifier(now);
+  const readiness = createReadiness(device.checks, clock, notifier.testAlarm);
+  const lock = createLock(device, clock, session);
+
+  const onUnauthorized = (): void => account.expire();
+  const api = createApi(session, onUnauthorized);
+  const link = createLink({ clock, session, readiness, serverClock, onUnauthorized });
+  const shared = { clock, now, api, session, link, book, overview, notices };
+  const queue = createActionQueue({ ...shared, storage: device.storage });
+  const duty = createDuty({ ...shared, replayQueue: queue.replay });
+  const sync = createSync({ ...shared, duty });
+  const alerts = createAlerts({ ...shared, queue, refresh: sync.everything });
+  const cache = device.cache && createCache(device.cache, { ...shared, serverClock });
+
+  const checked = readiness.recheck();
+  const account = createSession({
+    ...shared,
+    device,
+    store: session,
+    onRestore: async user => {
+      // Nothing says how long the app was closed.
+      if (lock.authenticates) lock.engage();
+      await Promise.all([checked, cache?.restore(user.id), queue.load().catch(ignore)]);
+    },
+    onEnd: (user, byChoice) => {
+      book.clear();
+      overview.update({ overview: null });
+      notices.update({ notices: [] });
+      notifier.clear();
+      return Promise.all([cache?.clear(), byChoice && queue.discard(user.id), delivery.run()]);
+    },
+  });
+  const { restored } = account;
+  const { gateway } = device;
+  const delivery = startDelivery({ ...shared, gateway, restored, alerts, notifier, readiness });
+
+  const stopResuming = device.onResume(() => {
+    lock.check();
+    link.resume();
+    void readiness.recheck().then(delivery.resume);
+  });
+  const stopNotingInput = device.onInput?.(lock.noteTouch);
+
+  return {
+    api,
+    session: { ...account, setDuty: duty.set },
+    overview: { get: overview.get, subscribe: overview.subscribe, refresh: sync.overview },
+    alerts,
+    notices,
+    link,
+    readiness,
+    lock,
+    notifier,
+    now,
+    stop: () => {
+      running = false;
+      link.hangUp();
+      delivery.stop();
+      stopResuming();
+      stopNotingInput?.();
+    },
+  };
+};

@@ -1,0 +1,96 @@
+import {
+  AndroidCategory,
+  type AndroidChannel,
+  AndroidImportance,
+  AndroidVisibility,
+  type IOSNotificationCategory,
+  type Notification,
+} from '@notifee/react-native';
+import { ACTION_LABELS, type Push, type PushAction, type PushKind, TONE_OF } from '../push';
+import { toneFile } from '../tones';
+
+const { HIGH, DEFAULT, LOW } = AndroidImportance;
+const visibility = AndroidVisibility.PUBLIC;
+const urgent = { importance: HIGH, visibility, vibrationPattern: [100, 700, 300, 700] };
+
+/** Android fixes a channel once it is made: to change one, raise the number in its id. */
+export const CHANNELS = {
+  // No sound of its own, because the app plays the tone on the alarm stream.
+  played: { ...urgent, id: 'alerts-1', name: 'Alerts' },
+  alarm: { ...urgent, id: 'alarm-1', name: 'Alerts while the app is stopped', sound: 'alarm' },
+  warning: { ...urgent, id: 'warning-1', name: 'Not receiving alerts', sound: 'warning' },
+  call: { ...urgent, id: 'calls-1', name: 'Calls from colleagues', sound: 'ring' },
+  chime: { id: 'chime-1', name: 'Alerts left open', importance: HIGH, sound: 'chime' },
+  message: { id: 'messages-1', name: 'Messages', importance: HIGH, sound: 'message' },
+  maintenance: {
+    id: 'maintenance-1',
+    name: 'Maintenance',
+    importance: DEFAULT,
+    visibility,
+    vibration: false,
+  },
+  notice: { id: 'notices-1', name: 'Taken and closed', importance: LOW, vibration: false },
+} satisfies Record<PushKind | 'played', AndroidChannel>;
+
+const categoryOf = (actions: PushAction[]): string => actions.join('-');
+
+export const IOS_CATEGORIES: IOSNotificationCategory[] = (
+  [['take'], ['decline', 'accept']] satisfies PushAction[][]
+).map(actions => ({
+  id: categoryOf(actions),
+  actions: actions.map(id => ({ id, title: ACTION_LABELS[id], foreground: id === 'accept' })),
+}));
+
+/** The drawable that the config plugin adds. */
+export const STATUS_ICON = 'notification_icon';
+
+/** Notifee reads Android's titles and bodies as HTML. */
+const escapeHtml = (text: string): string =>
+  text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
+
+const ANDROID_CATEGORIES: Partial<Record<PushKind, AndroidCategory>> = {
+  alarm: AndroidCategory.ALARM,
+  warning: AndroidCategory.ALARM,
+  call: AndroidCategory.CALL,
+  message: AndroidCategory.MESSAGE,
+};
+
+/** `played` says that the app is sounding the tone itself, so the system must not. */
+export const toNotification = (
+  { id, kind, title, body, target, actions }: Push,
+  os: 'android' | 'ios',
+  played: boolean,
+): Notification => {
+  const data = { target: JSON.stringify(target) };
+  const isUrgent = kind === 'alarm' || kind === 'warning' || kind === 'call';
+  const tone = TONE_OF[kind];
+  if (os === 'ios') {
+    const ios: Notification['ios'] = {
+      // `active` with no sound lights the screen silently.
+      interruptionLevel: isUrgent ? 'timeSensitive' : kind === 'notice' ? 'passive' : 'active',
+      foregroundPresentationOptions: { sound: !played, banner: kind !== 'notice', list: true },
+      ...(tone && { sound: toneFile(tone) }),
+      ...(actions.length > 0 && { categoryId: categoryOf(actions) }),
+    };
+    return { id, title, body, data, ios };
+  }
+  const category = ANDROID_CATEGORIES[kind];
+  const android: Notification['android'] = {
+    channelId: CHANNELS[played ? 'played' : kind].id,
+    smallIcon: STATUS_ICON,
+    // Android 16 mutes notifications that it has had to group by itself.
+    groupId: id,
+    visibility,
+    showTimestamp: true,
+    lightUpScreen: isUrgent || kind === 'maintenance',
+    loopSound: kind === 'call',
+    autoCancel: actions.length === 0,
+    pressAction: { id: 'default', launchActivity: 'default' },
+    actions: actions.map(action => ({
+      title: ACTION_LABELS[action],
+      pressAction: { id: action, ...(action === 'accept' && { launchActivity: 'default' }) },
+    })),
+    ...(category && { category }),
+  };
+  return { id, title: escapeHtml(title), body: escapeHtml(body), data, android };
+};

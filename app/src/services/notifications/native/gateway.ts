@@ -1,0 +1,93 @@
+import {
+  AlarmType,
+  AndroidNotificationSetting,
+  type Event,
+  type EventDetail,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import type { NativeModules } from '../../platform/nativeModules';
+import { ignore } from '../../timing';
+import type { Target } from '../../types';
+import { ACTION_LABELS, type PushAction, type PushGateway, TONE_OF } from '../push';
+import { CHANNELS, IOS_CATEGORIES, toNotification } from './content';
+import { ACTIVITY_LINK, androidDuty, iosDuty } from './onDuty';
+import { createPlayer } from './player';
+
+const isAction = (id: string | undefined): id is PushAction => !!id && id in ACTION_LABELS;
+
+export const createNativeGateway = (native: NativeModules): PushGateway => {
+  const { os, notifee, linking } = native;
+  const player = createPlayer(native);
+
+  // Without the permission an exact alarm is dropped with no error. A late one beats none.
+  const alarmType = async (): Promise<AlarmType> => {
+    const { android } = await notifee.getNotificationSettings();
+    return android.alarm === AndroidNotificationSetting.DISABLED
+      ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_ALARM_CLOCK;
+  };
+
+  return {
+    outlivesApp: true,
+    silence: player.stop,
+    setDuty: os === 'android' ? androidDuty(native) : iosDuty(native),
+    cancel: id => notifee.cancelNotification(id),
+    register: () =>
+      os === 'android'
+        ? notifee.createChannels(Object.values(CHANNELS))
+        : notifee.setNotificationCategories(IOS_CATEGORIES),
+
+    show: async push => {
+      const tone = TONE_OF[push.kind];
+      const played = tone !== null && (await player.play(tone));
+      await notifee.displayNotification(toNotification(push, os, played));
+      return true;
+    },
+
+    schedule: async (push, timestamp) => {
+      await notifee.createTriggerNotification(toNotification(push, os, false), {
+        type: TriggerType.TIMESTAMP,
+        timestamp,
+        ...(os === 'android' && { alarmManager: { type: await alarmType() } }),
+      });
+    },
+
+    list: async () => {
+      const [displayed, scheduled] = await Promise.all([
+        notifee.getDisplayedNotifications(),
+        notifee.getTriggerNotificationIds(),
+      ]);
+      // The service's notification is listed too, and is not ours to cancel.
+      const ours = displayed.flatMap(({ notification: { id, data } }) =>
+        id && data?.target ? id : [],
+      );
+      return [...ours, ...scheduled];
+    },
+
+    onReceive: handler => {
+      const onPress = async ({ notification, pressAction }: EventDetail): Promise<void> => {
+        const target = notification?.data?.target;
+        if (typeof target !== 'string') return;
+        const action = isAction(pressAction?.id) ? pressAction.id : 'open';
+        await handler({ action, target: JSON.parse(target) as Target });
+      };
+      const onEvent = async ({ type, detail }: Event): Promise<void> => {
+        if (type === EventType.PRESS || type === EventType.ACTION_PRESS) await onPress(detail);
+      };
+      const onLink = (url: string | null): void => {
+        if (url === ACTIVITY_LINK) void handler({ action: 'open', target: { kind: 'activity' } });
+      };
+
+      // A press that starts the app comes as an event too, so the initial notification is not read.
+      notifee.onBackgroundEvent(onEvent);
+      const stopEvents = notifee.onForegroundEvent(onEvent);
+      const links = linking.addEventListener('url', ({ url }) => onLink(url));
+      linking.getInitialURL().then(onLink, ignore);
+      return () => {
+        stopEvents();
+        links.remove();
+      };
+    },
+  };
+};

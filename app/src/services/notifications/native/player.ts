@@ -1,0 +1,48 @@
+import type Sound from 'react-native-sound';
+import type { NativeModules } from '../../platform/nativeModules';
+import { type Tone, toneFile } from '../tones';
+
+export interface Player {
+  /** False if the tone is left to the notification. */
+  play(tone: Tone): Promise<boolean>;
+  stop(tone: Tone): void;
+}
+
+/** The tones that silent mode must not mute. Calls and messages respect it. */
+const INSISTENT: Tone[] = ['alarm', 'warning', 'chime'];
+/** Tones that are asked for together, as for a burst of calls, start once. */
+const TOGETHER_MS = 500;
+
+/** Plays on Android's alarm stream, and past an iPhone's mute switch while the app is in front. */
+export const createPlayer = ({ os, Sound, appState, clock }: NativeModules): Player => {
+  const playing = new Map<Tone, { sound: Promise<Sound | null>; since: number }>();
+  // Mixing, because a player that takes the audio focus is paused by whatever takes it next.
+  Sound.setCategory(os === 'android' ? 'Alarm' : 'Playback', true);
+
+  // A fresh player each time: one that has met an error stays silent for good.
+  const start = (tone: Tone): Promise<Sound | null> =>
+    new Promise(resolve => {
+      const sound: Sound = new Sound(toneFile(tone), Sound.MAIN_BUNDLE, error =>
+        resolve(error ? null : sound.play(() => sound.release())),
+      );
+    });
+  const stop = (tone: Tone): void => {
+    void playing.get(tone)?.sound.then(sound => sound?.stop().release());
+    playing.delete(tone);
+  };
+
+  return {
+    stop,
+    play: async tone => {
+      if (!INSISTENT.includes(tone)) return false;
+      if (os === 'ios' && appState.currentState !== 'active') return false;
+      let current = playing.get(tone);
+      if (!current || Math.abs(clock.now() - current.since) >= TOGETHER_MS) {
+        stop(tone);
+        current = { sound: start(tone).catch(() => null), since: clock.now() };
+        playing.set(tone, current);
+      }
+      return (await current.sound) !== null;
+    },
+  };
+};

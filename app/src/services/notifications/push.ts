@@ -1,0 +1,66 @@
+import type { Unsubscribe } from '../store';
+import type { Target } from '../types';
+import type { Tone } from './tones';
+
+export type PushKind =
+  'alarm' | 'maintenance' | 'chime' | 'warning' | 'notice' | 'message' | 'call';
+
+export const TONE_OF: Record<PushKind, Tone | null> = {
+  alarm: 'alarm',
+  maintenance: null,
+  chime: 'chime',
+  warning: 'warning',
+  notice: null,
+  message: 'message',
+  call: 'ring',
+};
+
+export type PushAction = 'take' | 'accept' | 'decline';
+
+export const ACTION_LABELS: Record<PushAction, string> = {
+  take: 'Take',
+  accept: 'Accept',
+  decline: 'Decline',
+};
+
+/** One notification. Its text never holds a resident's name. */
+export interface Push {
+  id: string;
+  kind: PushKind;
+  title: string;
+  body: string;
+  target: Target;
+  actions: PushAction[];
+}
+
+export interface PushResponse {
+  action: PushAction | 'open';
+  target: Target;
+}
+
+export interface DutyStatus {
+  online: boolean;
+  untaken: number;
+  taken: number;
+}
+
+/** The operating system's side of delivery. Only the reconciler calls it. */
+export interface PushGateway {
+  /** Prepares the device. `token` is for a push vendor; with none it is null. */
+  register(token: string | null): Promise<void>;
+  /** Presses on notifications. The system keeps the app awake until the handler settles. */
+  onReceive(handler: (response: PushResponse) => Promise<void>): Unsubscribe;
+  /** Has the system raise `push` at `at` on the device's clock, even if the app is gone by then. */
+  schedule(push: Push, at: number): Promise<void>;
+  /** Raises it now, with its tone. False if that could not be done. */
+  show(push: Push): Promise<boolean>;
+  /** Removes it, whether showing or scheduled. */
+  cancel(id: string): Promise<void>;
+  silence(tone: Tone): void;
+  /** The ids of everything showing or scheduled, by this run of the app or an earlier one. */
+  list(): Promise<string[]>;
+  /** Keeps the app listening and shows the counts. Null is off duty. */
+  setDuty(status: DutyStatus | null): Promise<void>;
+  /** False where `schedule` can do nothing. */
+  outlivesApp: boolean;
+}

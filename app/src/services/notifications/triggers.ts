@@ -1,0 +1,47 @@
+import { type Clock, ignore } from '../timing';
+import { type Ring, TRIGGER_LAG_MS, WARNING_ID } from './plan';
+import type { PushGateway } from './push';
+
+export interface FiredRing extends Ring {
+  triggerId: string;
+}
+
+export interface Triggers {
+  /** The rings that the system has raised by itself since the last call. */
+  collectFired(): FiredRing[];
+  /** Makes the system's schedule match `upcoming`. */
+  replace(upcoming: Ring[], now: number): Promise<unknown>;
+  has(id: string): boolean;
+}
+
+// The dead-man notice keeps one id, so that moving it leaves no moment with none.
+const triggerIdOf = ({ push, at }: Ring): string =>
+  `${push.id}@${push.id === WARNING_ID ? 'next' : at}`;
+
+/** The system's copies of upcoming rings. They fire only if the app is frozen or gone. */
+export const createTriggers = (gateway: PushGateway, clock: Clock): Triggers => {
+  const scheduled = new Map<string, { ring: Ring; firesAt: number }>();
+  return {
+    has: id => scheduled.has(id),
+    collectFired: () =>
+      [...scheduled].flatMap(([triggerId, { ring, firesAt }]) => {
+        if (firesAt > clock.now()) return [];
+        scheduled.delete(triggerId);
+        return { ...ring, triggerId };
+      }),
+    replace: (upcoming, now) => {
+      const wanted = new Map(gateway.outlivesApp ? upcoming.map(r => [triggerIdOf(r), r]) : []);
+      const work: Promise<unknown>[] = [];
+      for (const id of scheduled.keys()) {
+        if (!wanted.has(id)) work.push(gateway.cancel(id).then(() => scheduled.delete(id), ignore));
+      }
+      for (const [id, ring] of wanted) {
+        if (scheduled.get(id)?.ring.at === ring.at) continue;
+        const firesAt = clock.now() + (ring.at - now) + TRIGGER_LAG_MS;
+        const note = (): unknown => scheduled.set(id, { ring, firesAt });
+        work.push(gateway.schedule({ ...ring.push, id }, firesAt).then(note, ignore));
+      }
+      return Promise.all(work);
+    },
+  };
+};

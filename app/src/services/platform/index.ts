@@ -1,0 +1,28 @@
+import notifee from '@notifee/react-native';
+import asyncStorage from '@react-native-async-storage/async-storage';
+import * as cipher from 'expo-crypto';
+import * as keepAwake from 'expo-keep-awake';
+import * as authentication from 'expo-local-authentication';
+import * as secureStore from 'expo-secure-store';
+import { AppState, Linking, Platform } from 'react-native';
+import service from 'react-native-background-actions';
+import Sound from 'react-native-sound';
+import { VolumeManager } from 'react-native-volume-manager';
+import { systemClock } from '../timing';
+import { createNativeDevice } from './nativeDevice';
+
+export const device = createNativeDevice({
+  os: Platform.OS === 'ios' ? 'ios' : 'android',
+  clock: systemClock,
+  notifee,
+  Sound,
+  volume: VolumeManager,
+  service,
+  keepAwake,
+  authentication,
+  secureStore,
+  asyncStorage,
+  cipher,
+  appState: AppState,
+  linking: Linking,
+});

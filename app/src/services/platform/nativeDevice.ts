@@ -1,0 +1,40 @@
+import { createNativeChecks } from '../notifications/native/checks';
+import { createNativeGateway } from '../notifications/native/gateway';
+import { encrypted } from '../storage/encrypted';
+import type { NativeModules } from './nativeModules';
+import type { Device, KeyValue } from './types';
+
+export const createNativeDevice = (native: NativeModules): Device => {
+  const { secureStore, authentication, appState } = native;
+  // Readable on a locked phone, for Take on a notification, and never copied to another device.
+  const access = { keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+  const secrets: KeyValue = {
+    getItem: key => secureStore.getItemAsync(key, access),
+    setItem: (key, value) => secureStore.setItemAsync(key, value, access),
+    removeItem: key => secureStore.deleteItemAsync(key, access),
+  };
+  const storage = encrypted(native.asyncStorage, secrets, native.cipher);
+
+  return {
+    clock: native.clock,
+    gateway: createNativeGateway(native),
+    checks: createNativeChecks(native),
+    secrets,
+    storage,
+    cache: storage,
+    fixedServerUrl: null,
+    authenticate: async () => {
+      // A phone with no passcode has nothing to ask for, and must not shut a caregiver out.
+      const level = await authentication.getEnrolledLevelAsync();
+      if (level === authentication.SecurityLevel.NONE) return true;
+      const promptMessage = 'Unlock Caregiver Alerts';
+      return (await authentication.authenticateAsync({ promptMessage })).success;
+    },
+    onResume: listener => {
+      const subscription = appState.addEventListener('change', state => {
+        if (state === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+  };
+};

@@ -1,0 +1,28 @@
+import type notifee from '@notifee/react-native';
+import type * as KeepAwake from 'expo-keep-awake';
+import type * as LocalAuthentication from 'expo-local-authentication';
+import type * as SecureStore from 'expo-secure-store';
+import type { AppState, Linking } from 'react-native';
+import type BackgroundService from 'react-native-background-actions';
+import type Sound from 'react-native-sound';
+import type { VolumeManager } from 'react-native-volume-manager';
+import type { Cipher } from '../storage/encrypted';
+import type { Clock } from '../timing';
+import type { KeyValue } from './types';
+
+/** The libraries that reach the operating system. They are passed in, so that tests can stand in. */
+export interface NativeModules {
+  os: 'android' | 'ios';
+  clock: Clock;
+  notifee: typeof notifee;
+  Sound: typeof Sound;
+  volume: typeof VolumeManager;
+  service: typeof BackgroundService;
+  keepAwake: typeof KeepAwake;
+  authentication: typeof LocalAuthentication;
+  secureStore: typeof SecureStore;
+  asyncStorage: KeyValue;
+  cipher: Cipher;
+  appState: typeof AppState;
+  linking: typeof Linking;
+}

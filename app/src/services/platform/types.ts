@@ -1,0 +1,41 @@
+import type { PushGateway } from '../notifications/push';
+import type { Unsubscribe } from '../store';
+import type { Clock } from '../timing';
+import type { CheckId, ReadinessState } from '../types';
+
+export interface KeyValue {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** What can mute this device. */
+export interface DeviceChecks {
+  limit: string;
+  read(): Promise<ReadinessState>;
+  requestPermission(): Promise<void>;
+  fix(id: CheckId): Promise<void>;
+  /** For changes that the platform announces. The rest are found by reading again. */
+  onChange?(listener: () => void): Unsubscribe;
+}
+
+/** All that differs between Android, iOS and a browser. */
+export interface Device {
+  clock: Clock;
+  gateway: PushGateway;
+  checks: DeviceChecks;
+  /** For tokens. */
+  secrets: KeyValue;
+  /** For the session and the offline queue. */
+  storage: KeyValue;
+  /** For the last known state. Null where resident data may not be stored. */
+  cache: KeyValue | null;
+  /** The server's address, where it is not a setting. */
+  fixedServerUrl: string | null;
+  /** Null where there is no device authentication. */
+  authenticate: (() => Promise<boolean>) | null;
+  /** The app has come back to the front. */
+  onResume(listener: () => void): Unsubscribe;
+  /** For input that never reaches the root view as a touch. */
+  onInput?(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,69 @@
+import type { DutyRequest, User } from '@caregiver-alerts/contract';
+import type { AxiosInstance } from 'axios';
+import { sameJson } from '../store';
+import { ignore, oneAtATime } from '../timing';
+import type { Link, Notices } from '../types';
+import type { SessionStore } from './state';
+
+interface DutyParts {
+  session: SessionStore;
+  api: AxiosInstance;
+  link: Link;
+  notices: Notices;
+  now(): number;
+  replayQueue(): Promise<void>;
+}
+
+export interface Duty {
+  set(request: DutyRequest): Promise<void>;
+  /** Sends what was done offline: the queue, then going off duty. */
+  sendUnsent(): Promise<void>;
+  /** Takes the server's word on the signed-in user. */
+  adopt(user: User): void;
+}
+
+const offDuty = (user: User): User => ({ ...user, onDuty: false, onCall: false, dutyGroupIds: [] });
+
+export const createDuty = ({ session, api, link, notices, now, replayQueue }: DutyParts): Duty => {
+  const put = async (request: DutyRequest): Promise<void> => {
+    const { data: user } = await api.put<User>('/me/duty', request);
+    session.update({ user, status: 'signedIn', offDutyUnsent: false, cutOff: null });
+  };
+
+  const sendUnsent = oneAtATime(async () => {
+    // Going off duty releases a person's alerts, so their queued closes have to arrive first.
+    await replayQueue();
+    if (session.get().offDutyUnsent) await put({ groupIds: [] });
+  });
+
+  return {
+    sendUnsent,
+    set: async request => {
+      const { user, offDutyUnsent } = session.get();
+      if (!user) return;
+      if (request.groupIds.length || request.onCall) {
+        if (offDutyUnsent) await sendUnsent();
+        return put(request);
+      }
+      session.update({
+        user: offDuty(user),
+        status: 'signedIn',
+        offDutyUnsent: true,
+        cutOff: null,
+      });
+      const sent = sendUnsent().catch(ignore);
+      if (link.get().connection === 'online') await sent;
+    },
+    adopt: fresh => {
+      const { user, offDutyUnsent, cutOff } = session.get();
+      const next = offDutyUnsent ? offDuty(fresh) : fresh;
+      if (!user || sameJson(user, next)) return;
+      if (user.onDuty && !next.onDuty && link.get().connection !== 'online') {
+        session.update({ user: next, cutOff: { at: now(), cause: 'dutyEnded' } });
+        notices.add('Your duty ended while this device was away. Go on duty to receive alerts.');
+      } else {
+        session.update({ user: next, cutOff: next.onDuty ? null : cutOff });
+      }
+    },
+  };
+};

@@ -1,0 +1,55 @@
+import axios from 'axios';
+import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { describeError, isRefusal } from '../api/errors';
+import type { KeyValue } from '../platform/types';
+import { storedRecord } from '../storage/record';
+import { type Clock, createTimer, ignore, oneAtATime } from '../timing';
+
+interface Revocation {
+  serverUrl: string;
+  token: string;
+}
+
+const RETRY_MS = 15_000;
+
+/** Tells the server of each sign-out, however much later it can be reached. That ends the duty. */
+export const createRevoker = (
+  storage: KeyValue,
+  clock: Clock,
+): ((revocation: Revocation) => Promise<void>) => {
+  const record = storedRecord<Revocation[]>(storage, 'sign-outs');
+  let waiting: Revocation[] = [];
+  const loaded = record.read().then(stored => void waiting.push(...(stored ?? [])), ignore);
+  const save = (): Promise<void> => record.write(waiting.length ? waiting : null).catch(ignore);
+
+  const tell = ({ serverUrl, token }: Revocation): Promise<boolean> =>
+    axios
+      .post(
+        `${serverUrl}/auth/sign-out`,
+        {},
+        { headers: { Authorization: `Bearer ${token}` }, timeout: REQUEST_TIMEOUT_MS },
+      )
+      .then(
+        () => true,
+        (error: unknown) => describeError(error).status === 401 || isRefusal(error),
+      );
+
+  const send = oneAtATime(async () => {
+    await loaded;
+    for (const revocation of waiting) {
+      if (!(await tell(revocation))) continue;
+      waiting = waiting.filter(other => other !== revocation);
+      await save();
+    }
+    if (waiting.length) retry.set(RETRY_MS);
+  });
+  const retry = createTimer(clock, send);
+  void send();
+
+  return async revocation => {
+    await loaded;
+    waiting = [...waiting, revocation];
+    await save();
+    void send();
+  };
+};

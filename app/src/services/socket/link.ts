@@ -1,0 +1,141 @@
+import { type Handshake, PULSE_INTERVAL_MS } from '@caregiver-alerts/contract';
+import { io, type Socket } from 'socket.io-client';
+import { REQUEST_TIMEOUT_MS } from '../api/client';
+import type { SessionStore } from '../session/state';
+import { createSignal, createStore, type Readable, type Signal, watch } from '../store';
+import { backOffMs, type Clock, createTimer } from '../timing';
+import type { Connection, Link } from '../types';
+
+interface LinkParts {
+  clock: Clock;
+  session: SessionStore;
+  readiness: Readable<{ canSound: boolean }>;
+  serverClock: { offset: number };
+  onUnauthorized(): void;
+}
+
+export interface LinkState {
+  connection: Connection;
+  /** When the server last proved that alerts can reach this phone, by the server's clock. */
+  heardAt: number;
+}
+
+export interface LinkControl extends Link {
+  get(): LinkState;
+  /** Call before fetching a snapshot, and call the result with how that went. */
+  beginCatchUp(): (succeeded: boolean) => void;
+  resume(): void;
+  hangUp(): void;
+}
+
+/** Three missed pulses: the link is dead, or the server cannot store alerts. */
+const SILENCE_MS = 3 * PULSE_INTERVAL_MS + 2000;
+
+/** Online means a socket, a pulse on it, and a snapshot fetched since it connected. */
+export const createLink = (parts: LinkParts): LinkControl => {
+  const { clock, session, readiness, serverClock } = parts;
+  const store = createStore<LinkState>({ connection: 'connecting', heardAt: 0 });
+  const resync = createSignal();
+  const events = new Map<string, Signal<unknown[]>>();
+  let current: { socket: Socket; pulsed: boolean; caughtUp: boolean } | undefined;
+  let failures = 0;
+  const now = (): number => clock.now() + serverClock.offset;
+
+  const hangUp = (): void => {
+    current?.socket.offAny().off().disconnect();
+    current = undefined;
+    silence.clear();
+    redial.clear();
+  };
+
+  // Socket.IO's own retry gives up after a refusal or a server's disconnect. This never does.
+  const lose = (): void => {
+    hangUp();
+    redial.set(backOffMs(failures++));
+    store.update({ connection: 'offline' });
+  };
+
+  const noteLife = (): void => {
+    if (!current?.pulsed || !current.caughtUp) return;
+    failures = 0;
+    store.update({ connection: 'online', heardAt: now() });
+  };
+
+  const dial = (): void => {
+    hangUp();
+    const { serverUrl, token } = session.get();
+    if (!serverUrl || !token) return;
+    const { origin, pathname } = new URL(serverUrl);
+    const auth: Handshake = { token, canSound: readiness.get().canSound };
+    const socket = io(origin, {
+      path: `${pathname.replace(/\/$/, '')}/socket.io`,
+      auth,
+      transports: ['websocket'],
+      forceNew: true,
+      reconnection: false,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    current = { socket, pulsed: false, caughtUp: false };
+    silence.set(SILENCE_MS);
+    socket.onAny((event: string, ...args: unknown[]) => events.get(event)?.send(args));
+    socket.on('connect', () => {
+      if (auth.canSound !== readiness.get().canSound) reportStatus();
+      resync.send();
+    });
+    socket.on('disconnect', lose);
+    socket.on('connect_error', (error: Error & { data?: { status?: number } }) =>
+      error.data?.status === 401 ? parts.onUnauthorized() : lose(),
+    );
+  };
+  const silence = createTimer(clock, lose);
+  const redial = createTimer(clock, dial);
+
+  const link: LinkControl = {
+    get: store.get,
+    subscribe: store.subscribe,
+    hangUp,
+    onResync: resync.listen,
+    on: (event, listener) => {
+      const signal = events.get(event) ?? createSignal<unknown[]>();
+      events.set(event, signal);
+      return signal.listen(args => (listener as (...values: unknown[]) => void)(...args));
+    },
+    emit: (event, ...args) => {
+      if (!current?.socket.connected) return false;
+      current.socket.emit<string>(event, ...args);
+      return true;
+    },
+    resume: () => (current ? resync.send() : dial()),
+    beginCatchUp: () => {
+      const covered = current?.socket.connected ? current : undefined;
+      return succeeded => {
+        if (!covered || covered !== current) return;
+        const wasBehind = !covered.caughtUp;
+        covered.caughtUp = succeeded;
+        if (!succeeded) store.update({ connection: 'offline' });
+        else if (wasBehind) noteLife();
+      };
+    },
+  };
+  const reportStatus = (): boolean =>
+    link.emit('phone:status', { canSound: readiness.get().canSound });
+
+  link.on('server:resync', resync.send);
+  link.on('server:pulse', pulse => {
+    serverClock.offset = Date.parse(pulse.now) - clock.now();
+    if (current) current.pulsed = true;
+    silence.set(SILENCE_MS);
+    noteLife();
+  });
+  watch(readiness, state => state.canSound, reportStatus);
+  watch(
+    session,
+    state => state.token,
+    () => {
+      failures = 0;
+      store.update({ connection: 'connecting', heardAt: now() });
+      dial();
+    },
+  );
+  return link;
+};

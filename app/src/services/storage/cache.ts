@@ -1,0 +1,66 @@
+import type { Alert, Overview } from '@caregiver-alerts/contract';
+import type { AlertBook } from '../alerts/alertBook';
+import type { KeyValue } from '../platform/types';
+import type { SessionStore } from '../session/state';
+import type { Store } from '../store';
+import { type Clock, ignore, throttle } from '../timing';
+import type { Notice } from '../types';
+import { storedRecord } from './record';
+
+interface LastKnown {
+  userId: string;
+  overview: Overview;
+  alerts: Alert[];
+  notices: readonly Notice[];
+  clockOffset: number;
+}
+
+interface CacheParts {
+  clock: Clock;
+  session: SessionStore;
+  book: AlertBook;
+  overview: Store<{ overview: Overview | null }>;
+  notices: Store<{ notices: readonly Notice[] }>;
+  serverClock: { offset: number };
+}
+
+export interface Cache {
+  restore(userId: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+const SAVE_EVERY_MS = 1000;
+
+/** The last known state, for a start with the server out of reach. Losing it loses nothing. */
+export const createCache = (storage: KeyValue, parts: CacheParts): Cache => {
+  const { clock, session, book, overview, notices, serverClock } = parts;
+  const record = storedRecord<LastKnown>(storage, 'cache');
+
+  const save = throttle(clock, SAVE_EVERY_MS, () => {
+    const { user } = session.get();
+    const known = overview.get().overview;
+    if (!user || !known || !book.get().loaded) return;
+    record
+      .write({
+        userId: user.id,
+        overview: known,
+        alerts: [...book.get().byId.values()],
+        notices: notices.get().notices,
+        clockOffset: serverClock.offset,
+      })
+      .catch(ignore);
+  });
+  [book, overview, notices].forEach(store => store.subscribe(save));
+
+  return {
+    clear: () => record.write(null),
+    restore: async userId => {
+      const known = await record.read().catch(() => null);
+      if (known?.userId !== userId) return;
+      serverClock.offset = known.clockOffset;
+      overview.update({ overview: known.overview });
+      notices.update({ notices: known.notices });
+      book.beginSnapshot()(known.alerts);
+    },
+  };
+};

@@ -1,0 +1,46 @@
+import type * as ExpoCrypto from 'expo-crypto';
+import type { KeyValue } from '../platform/types';
+
+export type Cipher = Pick<
+  typeof ExpoCrypto,
+  'AESEncryptionKey' | 'AESSealedData' | 'aesEncryptAsync' | 'aesDecryptAsync'
+>;
+
+const KEY_NAME = 'storage-key';
+
+/** Keeps each value as base64 of nonce, AES-256-GCM text and tag. The key stays in `secrets`. */
+export const encrypted = (plain: KeyValue, secrets: KeyValue, cipher: Cipher): KeyValue => {
+  const loadKey = async (): Promise<ExpoCrypto.AESEncryptionKey> => {
+    const stored = await secrets.getItem(KEY_NAME);
+    if (stored) return cipher.AESEncryptionKey.import(stored, 'hex');
+    const made = await cipher.AESEncryptionKey.generate();
+    await secrets.setItem(KEY_NAME, await made.encoded('hex'));
+    return made;
+  };
+  let loading: Promise<ExpoCrypto.AESEncryptionKey> | undefined;
+  const getKey = (): Promise<ExpoCrypto.AESEncryptionKey> =>
+    (loading ??= loadKey().catch((error: unknown) => {
+      loading = undefined;
+      throw error;
+    }));
+
+  return {
+    removeItem: name => plain.removeItem(name),
+    setItem: async (name, value) => {
+      const sealed = await cipher.aesEncryptAsync(new TextEncoder().encode(value), await getKey());
+      await plain.setItem(name, await sealed.combined('base64'));
+    },
+    getItem: async name => {
+      const text = await plain.getItem(name);
+      if (text === null) return null;
+      const key = await getKey();
+      try {
+        const sealed = cipher.AESSealedData.fromCombined(text);
+        return new TextDecoder().decode(await cipher.aesDecryptAsync(sealed, key));
+      } catch {
+        // Damaged, or sealed with a key that is gone. Reading again cannot help.
+        return null;
+      }
+    },
+  };
+};
