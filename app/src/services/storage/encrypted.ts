@@ -35,7 +35,9 @@ export const encrypted = (plain: KeyValue, secrets: KeyValue, cipher: Cipher): K
       if (text === null) return null;
       const key = await getKey();
       try {
-        const sealed = cipher.AESSealedData.fromCombined(text);
+        // The type allows base64 here, but the Android module takes only bytes.
+        const bytes = Uint8Array.from(atob(text), character => character.charCodeAt(0));
+        const sealed = cipher.AESSealedData.fromCombined(bytes);
         return new TextDecoder().decode(await cipher.aesDecryptAsync(sealed, key));
       } catch {
         // Damaged, or sealed with a key that is gone. Reading again cannot help.

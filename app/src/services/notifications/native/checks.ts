@@ -35,7 +35,12 @@ const check = (
   fixLabel: id === 'volume' ? 'Turn it up' : 'Open settings',
 });
 
-export const createNativeChecks = ({ os, notifee, volume, linking }: NativeModules): DeviceChecks => {
+export const createNativeChecks = ({
+  os,
+  notifee,
+  volume,
+  linking,
+}: NativeModules): DeviceChecks => {
   const isAndroid = os === 'android';
 
   const blockedChannel = async (): Promise<string | undefined> => {

@@ -79,7 +79,10 @@ export const createNativeGateway = (native: NativeModules): PushGateway => {
         if (url === ACTIVITY_LINK) void handler({ action: 'open', target: { kind: 'activity' } });
       };
 
-      // A press that starts the app comes as an event too, so the initial notification is not read.
+      // iOS holds a press that started the app until someone listens. Android has to be asked.
+      if (os === 'android') {
+        notifee.getInitialNotification().then(first => first && onPress(first), ignore);
+      }
       notifee.onBackgroundEvent(onEvent);
       const stopEvents = notifee.onForegroundEvent(onEvent);
       const links = linking.addEventListener('url', ({ url }) => onLink(url));

@@ -8,7 +8,11 @@ type SetDuty = (status: DutyStatus | null) => Promise<void>;
 export const ACTIVITY_LINK = 'caregiver-alerts://activity';
 const KEEP_AWAKE_TAG = 'on-duty';
 
-const textOf = ({ online, untaken, taken }: DutyStatus): { taskTitle: string; taskDesc: string } => ({
+const textOf = ({
+  online,
+  untaken,
+  taken,
+}: DutyStatus): { taskTitle: string; taskDesc: string } => ({
   taskTitle: online ? 'On duty' : 'On duty, but offline',
   taskDesc: untaken + taken ? `${untaken} untaken · ${taken} in progress` : 'No active alerts.',
 });
