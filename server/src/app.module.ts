@@ -1,7 +1,9 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { AboutController } from './about/about.controller';
 import { AlertsModule } from './alerts/alerts.module';
 import { AccessGuard } from './auth/access.guard';
+import { AuthModule } from './auth/auth.module';
 import { Clock } from './common/clock';
 import { RefusalFilter } from './common/refusal.filter';
 import { validationPipe } from './common/validation.pipe';
@@ -13,8 +15,8 @@ import { FeedModule } from './feed/feed.module';
 import { HealthController } from './health/health.controller';
 
 @Module({
-  imports: [EngineModule, AlertsModule, DutyModule, FeedModule],
-  controllers: [HealthController],
+  imports: [EngineModule, AlertsModule, AuthModule, DutyModule, FeedModule],
+  controllers: [AboutController, HealthController],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },
     { provide: APP_FILTER, useClass: RefusalFilter },

@@ -80,7 +80,14 @@ export interface Schema {
     mappedTo: Exclude<AlertType, 'trouble'> | 'log_only';
   };
   sessions: { tokenHash: string; userId: string; expiresAt: EpochMs };
-  signInCodes: { userId: string; codeHash: string; expiresAt: EpochMs; triesLeft: number };
+  signInCodes: {
+    userId: string;
+    codeHash: string;
+    /** Otherwise a manager or the installer handed it over. */
+    mailed: Flag;
+    expiresAt: EpochMs;
+    triesLeft: number;
+  };
   alerts: Owned & {
     sourceEventId: string;
     createdAt: EpochMs;

@@ -77,8 +77,9 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
       .addColumn('expiresAt', 'bigint', required),
     db.schema
       .createTable('signInCodes')
-      .addColumn('userId', 'text', column => belongsTo('users')(column).primaryKey())
+      .addColumn('userId', 'text', belongsTo('users'))
       .addColumn('codeHash', 'text', required)
+      .addColumn('mailed', 'integer', required)
       .addColumn('expiresAt', 'bigint', required)
       .addColumn('triesLeft', 'integer', required),
     ownedTable(db, 'auditLog')
@@ -105,5 +106,6 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
   await addIndex(db, 'devices', ['communityId', 'outOfServiceUntil']);
   await addIndex(db, 'feedKeys', ['silenceDueAt']);
   await addIndex(db, 'sessions', ['userId']);
+  await addIndex(db, 'signInCodes', ['userId']);
   await addIndex(db, 'auditLog', ['communityId', 'at']);
 };

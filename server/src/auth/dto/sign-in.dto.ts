@@ -1,0 +1,19 @@
+import { LIMITS } from '@caregiver-alerts/contract';
+import { Transform } from 'class-transformer';
+import { TextField } from '../../common/fields';
+import { EmailField } from './email-field';
+
+const PASTED_CODE_LENGTH = 64;
+
+export class CodeRequestDto {
+  @EmailField()
+  email!: string;
+}
+
+export class VerifyDto extends CodeRequestDto {
+  @TextField('The code', PASTED_CODE_LENGTH)
+  @Transform(({ value }) =>
+    typeof value === 'number' ? String(value).padStart(LIMITS.codeDigits, '0') : value,
+  )
+  code!: string;
+}
