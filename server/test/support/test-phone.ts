@@ -3,17 +3,16 @@ import { expect } from 'vitest';
 
 const NOTICES = /^(alert|message|call):/;
 
-export const connectSocket = (url, auth, options = {}) =>
+export const openSocket = (url, auth, options = {}) =>
+  io(url, { auth, transports: ['websocket'], forceNew: true, reconnection: false, ...options });
+
+export const onceConnected = socket =>
   new Promise<ReturnType<typeof io>>((resolve, reject) => {
-    const socket = io(url, {
-      auth,
-      transports: ['websocket'],
-      forceNew: true,
-      reconnection: false,
-      ...options,
-    });
     socket.once('connect', () => resolve(socket)).once('connect_error', reject);
   });
+
+export const connectSocket = (url, auth, options = {}) =>
+  onceConnected(openSocket(url, auth, options));
 
 /** A bare socket. Any notice that its test does not collect fails that test. */
 export class TestPhone {

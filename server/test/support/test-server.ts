@@ -8,7 +8,7 @@ import { httpAs } from './http';
 import { emptyStorage } from './storage';
 import { TestClock } from './test-clock';
 import { addCommunity } from './test-community';
-import { connectSocket, TestPhone } from './test-phone';
+import { onceConnected, openSocket, TestPhone } from './test-phone';
 
 /**
  * The real server on an empty database, stopped when the test ends. `flowing` lets its clock also
@@ -82,8 +82,8 @@ export const startTestServer = async ({
     addCommunity: (settings = {}) => addCommunity(server, settings),
 
     async connect(name, token, { confirms = true, canSound = true, via = url } = {}) {
-      const socket = await connectSocket(via, { token, canSound });
-      const phone = Object.assign(new TestPhone(name, socket, confirms, settle), { id: socket.id });
+      const phone = new TestPhone(name, openSocket(via, { token, canSound }), confirms, settle);
+      Object.assign(phone, { id: (await onceConnected(phone.socket)).id });
       phones.push(phone);
       await settle();
       return phone;
