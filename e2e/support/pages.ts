@@ -39,7 +39,7 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+  page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click();
 
 /** Waits until the text is on screen. */
 export const seeText = (scope: Pick<Page, 'getByText'>, text: string | RegExp) =>
@@ -79,4 +79,20 @@ export const alertRow = (page: Page, alertId: string) =>
 export const openAlert = async (page: Page, alertId: string) => {
   await alertRow(page, alertId).getByRole('button').first().click();
   await page.getByTestId('alert-summary').waitFor();
+};
+
+/** The section of Activity that lists the alert: the last section head before its row. */
+export const sectionOf = async (page: Page, alertId: string) => {
+  const ids = await page
+    .getByTestId(new RegExp(`^(section-|alert-row-${alertId})`))
+    .filter({ visible: true })
+    .evaluateAll(nodes => nodes.map(node => node.getAttribute('data-testid')));
+  return ids[ids.indexOf(`alert-row-${alertId}`) - 1]?.replace('section-', '');
+};
+
+/** Fills in Close Alert, which is showing, and submits it. */
+export const submitClose = async (page: Page, reason: string, notes = '') => {
+  await page.getByLabel('Reason').selectOption({ label: reason });
+  await page.getByLabel('Notes').fill(notes);
+  await button(page, 'Submit').click();
 };

@@ -1,6 +1,8 @@
 export const colors = {
   page: '#F2F2F7',
   card: '#FFFFFF',
+  /** The ground of a column on the desk's board. */
+  lane: '#F9F9FC',
   text: '#1C1C1E',
   muted: '#66666B',
   /** Dividers and card outlines. */

@@ -5,7 +5,7 @@ import { Loading } from '../components/common';
 import { colors } from '../config/theme';
 import { AlertDetailScreen } from '../screens/AlertDetail';
 import { CloseAlertScreen } from '../screens/CloseAlert';
-import { DutyScreen } from '../screens/Duty';
+import { DutyScreen, FirstDutyScreen } from '../screens/Duty';
 import { SignInScreen } from '../screens/SignIn';
 import { useSessionStatus } from '../utils/sessionHooks';
 import { rootNavigation } from './container';
@@ -31,7 +31,7 @@ export const AppNavigation = (): ReactElement => {
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>
         {status === 'signedOut' && <Root.Screen name="SignIn" component={SignInScreen} />}
-        {status === 'choosingDuty' && <Root.Screen name="FirstDuty" component={DutyScreen} />}
+        {status === 'choosingDuty' && <Root.Screen name="FirstDuty" component={FirstDutyScreen} />}
         {status === 'signedIn' && (
           <>
             <Root.Screen name="Tabs" component={HomeTabs} />

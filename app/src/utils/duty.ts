@@ -1,8 +1,8 @@
-import type { GroupCover, Overview } from '@caregiver-alerts/contract';
+import type { GroupCover, Overview, User } from '@caregiver-alerts/contract';
 import { listOf } from './words';
 
 /** "Maple Wing and on call", or null when off duty. */
-export const describeDuty = ({ user, groups }: Overview): string | null => {
+export const describeDuty = (user: User, groups: GroupCover[]): string | null => {
   if (!user.onDuty) return null;
   const names = groups.filter(({ id }) => user.dutyGroupIds.includes(id)).map(({ name }) => name);
   if (names.length === 0) return user.onCall ? 'On call' : 'On duty';

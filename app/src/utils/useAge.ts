@@ -3,6 +3,8 @@ import { useSyncExternalStore } from 'react';
 import { usePhone } from '../contexts';
 import { formatAge } from './time';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const listeners = new Set<() => void>();
 let ticker: ReturnType<typeof setInterval> | undefined;
 
@@ -20,5 +22,8 @@ const onEachSecond = (listener: () => void) => {
 /** "3 min", by the server's clock. One timer serves every age, and each renders only when its words change. */
 export const useAge = (since: IsoTime): string => {
   const { now } = usePhone();
-  return useSyncExternalStore(onEachSecond, () => formatAge(since, now()));
+  return useSyncExternalStore(onEachSecond, () => formatAge(since, now())).replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
 };

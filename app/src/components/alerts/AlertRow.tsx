@@ -5,9 +5,10 @@ import { colors, radii, shadows, spacing } from '../../config/theme';
 import { usePendingSync, useUser } from '../../contexts';
 import { rootNavigation } from '../../navigation/container';
 import { type Fold, otherPressIds } from '../../utils/foldAlerts';
+import { placeOf, spotOf } from '../../utils/place';
 import { useAge } from '../../utils/useAge';
 import { AppText, Button, IconDisc, Touchable } from '../common';
-import { placeOf, spotOf, STATE_LOOKS, TYPE_ICONS } from './alertLooks';
+import { STATE_LOOKS, TYPE_ICONS } from './alertLooks';
 import { AlertStatus } from './AlertStatus';
 import { AlertTags } from './AlertTags';
 import { TakeButton } from './TakeButton';
@@ -25,7 +26,7 @@ interface AlertRowProps {
 }
 
 const TypeAndAge = ({ alert }: { alert: Alert }): ReactElement => {
-  const age = useAge(alert.createdAt).replaceAll(' ', '\u00a0');
+  const age = useAge(alert.createdAt);
   const urgent = alert.state === 'untaken';
   return (
     <AppText

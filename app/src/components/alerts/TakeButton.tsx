@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useAlertActions, useConnection } from '../../contexts';
 import { type Fold, otherPressIds } from '../../utils/foldAlerts';
+import { placeOf } from '../../utils/place';
 import { useTask } from '../../utils/useTask';
 import { Button, useToast } from '../common';
-import { placeOf } from './alertLooks';
 
 interface TakeButtonProps {
   fold: Fold;

@@ -1,4 +1,4 @@
-import type { Alert, AlertState, AlertType } from '@caregiver-alerts/contract';
+import type { AlertState, AlertType } from '@caregiver-alerts/contract';
 import type { IconName } from '../../config/icons';
 import { colors, type Tone } from '../../config/theme';
 
@@ -24,13 +24,3 @@ export const STATE_LOOKS: Record<AlertState, StateLook> = {
   taken: { word: 'Taken', icon: 'run-fast', tone: 'amber', stripe: colors.amberFill },
   closed: { word: 'Closed', icon: 'check', tone: 'grey', stripe: colors.line },
 };
-
-/** Where to go: "Room 204", or the location for a device that is no resident's. */
-export const placeOf = ({ room, locationLabel }: Pick<Alert, 'room' | 'locationLabel'>): string => {
-  if (!room) return locationLabel;
-  return /^\p{L}{3}/u.test(room) ? room : `Room ${room}`;
-};
-
-/** The location, where it says more than the place does. */
-export const spotOf = (alert: Alert): string | null =>
-  [placeOf(alert), alert.room].includes(alert.locationLabel) ? null : alert.locationLabel;

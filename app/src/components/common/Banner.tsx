@@ -66,15 +66,18 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: sizes.target,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.control,
   },
-  words: { flex: 1 },
+  // Where the words would be squeezed, the action drops to a line of its own.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   action: {
-    maxWidth: '40%',
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderWidth: 1,

@@ -28,7 +28,7 @@ export const Select = ({
   <Field {...field}>
     <View style={[controlStyles.box, styles.box, !!field.error && controlStyles.invalid]}>
       <Picker
-        aria-label={field.label}
+        accessibilityLabel={field.label}
         prompt={field.label}
         selectedValue={value}
         onValueChange={chosen => onChange(chosen)}

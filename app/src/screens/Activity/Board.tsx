@@ -51,7 +51,14 @@ export const Board = ({ sections, top, empty }: BoardProps): ReactElement => (
 const styles = StyleSheet.create({
   board: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   lanes: { flex: 1, flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm },
-  lane: { flex: 6, overflow: 'hidden', borderRadius: radii.bar, backgroundColor: colors.greyTint },
+  lane: {
+    flex: 6,
+    overflow: 'hidden',
+    borderRadius: radii.bar,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.lane,
+  },
   doubleLane: { flex: 12 },
   narrowLane: { flex: 5 },
   head: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

@@ -1,10 +1,10 @@
 import type { GroupCover } from '@caregiver-alerts/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { placeOf } from '../../components/alerts/alertLooks';
 import { CannotSoundBanner, OfflineBanner } from '../../components/alerts/DeliveryBanners';
 import { Banner } from '../../components/common';
-import { useConnection, useNow, useOverview } from '../../contexts';
+import { useConnection, useNow, useOverview, useUser } from '../../contexts';
+import { placeOf } from '../../utils/place';
 import { formatClock } from '../../utils/time';
 import { listOf } from '../../utils/words';
 
@@ -26,7 +26,7 @@ const CoverBanner = ({ groups }: { groups: GroupCover[] }): ReactElement | null 
       detail={
         silent.length === 0
           ? 'Nobody is on duty there.'
-          : `Someone is on duty for ${namesOf(silent)}, but their phone is offline or cannot sound.`
+          : `The phones on duty ${silent.length < uncovered.length ? `for ${namesOf(silent)}` : 'there'} are offline or muted.`
       }
     />
   );
@@ -37,12 +37,13 @@ export const StandingBanners = (): ReactElement => {
   const navigation = useNavigation();
   const { overview } = useOverview();
   const online = useConnection() === 'online';
+  const user = useUser();
   const now = useNow();
   return (
     <>
       <OfflineBanner />
       <CannotSoundBanner />
-      {overview?.user.onDuty === false && (
+      {!user.onDuty && (
         <Banner
           tone="navy"
           icon="bell-off"
@@ -54,7 +55,7 @@ export const StandingBanners = (): ReactElement => {
       {overview?.standingTroubles.map(trouble => (
         <Banner key={trouble} icon="alert" title={trouble} />
       ))}
-      {online && overview?.user.role === 'manager' && <CoverBanner groups={overview.groups} />}
+      {online && overview && user.role === 'manager' && <CoverBanner groups={overview.groups} />}
       {overview?.outOfService
         .filter(({ until }) => Date.parse(until) > now)
         .map(notice => (

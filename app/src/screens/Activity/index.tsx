@@ -73,7 +73,8 @@ const AlertsView = ({ isDesk, top, refreshControl }: AlertsViewProps): ReactElem
 
 export const ActivityScreen = (): ReactElement => {
   const isDesk = useIsDesk();
-  const isManager = useUser().role === 'manager';
+  const user = useUser();
+  const isManager = user.role === 'manager';
   const { overview } = useOverview();
   const { about } = useAbout();
   const { refresh } = useAlertActions();
@@ -84,7 +85,7 @@ export const ActivityScreen = (): ReactElement => {
   return (
     <Screen
       title="Activity"
-      subtitle={overview ? (describeDuty(overview) ?? overview.community.name) : undefined}
+      subtitle={describeDuty(user, overview?.groups ?? []) ?? overview?.community.name}
       scroll={false}
       maxWidth={isDesk ? sizes.board : sizes.column}
       actions={

@@ -1,17 +1,26 @@
 import { ALERT_TYPE_LABELS } from '@caregiver-alerts/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { placeOf, STATE_LOOKS, TYPE_ICONS } from '../../components/alerts/alertLooks';
+import { STATE_LOOKS, TYPE_ICONS } from '../../components/alerts/alertLooks';
 import { AlertStatus } from '../../components/alerts/AlertStatus';
 import { AlertTags } from '../../components/alerts/AlertTags';
 import { AppText, Card, IconDisc, Tag } from '../../components/common';
 import { spacing, tones } from '../../config/theme';
 import { usePendingSync } from '../../contexts';
 import type { Fold } from '../../utils/foldAlerts';
+import { placeOf } from '../../utils/place';
 import { useAge } from '../../utils/useAge';
 
+const LONG_PLACE = 14;
+
+interface AlertSummaryProps {
+  fold: Fold;
+  /** Smaller, to leave room for a form. */
+  brief?: boolean;
+}
+
 /** Where, who and what, readable at arm's length. */
-export const AlertSummary = ({ fold }: { fold: Fold }): ReactElement => {
+export const AlertSummary = ({ fold, brief }: AlertSummaryProps): ReactElement => {
   const [alert] = fold;
   const pending = usePendingSync(alert.id);
   const age = useAge(alert.createdAt);
@@ -27,14 +36,18 @@ export const AlertSummary = ({ fold }: { fold: Fold }): ReactElement => {
         <Tag label={word} icon={icon} tone={tone} filled />
       </View>
       <View style={styles.body}>
-        <AppText variant={place.length > 14 ? 'title' : 'display'}>{place}</AppText>
-        {!!alert.residentName && <AppText variant="heading">{alert.residentName}</AppText>}
+        <AppText variant={brief || place.length > LONG_PLACE ? 'room' : 'display'}>{place}</AppText>
+        {!!alert.residentName && (
+          <AppText variant={brief ? 'body' : 'heading'}>{alert.residentName}</AppText>
+        )}
         {!!alert.detail && (
           <AppText>{alert.type === 'other' ? `Sent as “${alert.detail}”` : alert.detail}</AppText>
         )}
-        {alert.state !== 'untaken' && <AlertStatus alert={alert} />}
+        {!brief && alert.state !== 'untaken' && <AlertStatus alert={alert} />}
         <View style={styles.tags}>
-          {alert.careNoteFlag && <Tag label="Has care notes" icon="note-alert" tone="navy" />}
+          {!brief && alert.careNoteFlag && (
+            <Tag label="Has care notes" icon="note-alert" tone="navy" />
+          )}
           <AlertTags fold={fold} pending={pending} />
         </View>
       </View>

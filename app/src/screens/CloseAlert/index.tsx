@@ -77,7 +77,7 @@ export const CloseAlertScreen = ({ route }: RootScreenProps<'CloseAlert'>): Reac
 
   return (
     <Screen title="Close alert" back footer={!isDesk && ending}>
-      {fold && <AlertSummary fold={fold} />}
+      {fold && <AlertSummary fold={fold} brief />}
       {offline && (
         <Banner
           tone="amber"

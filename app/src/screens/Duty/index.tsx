@@ -11,8 +11,8 @@ import {
   Screen,
   SwitchRow,
 } from '../../components/common';
+import { WelcomeFrame } from '../../components/shell/WelcomeFrame';
 import { useConnection, useOverview, usePhone, useUser } from '../../contexts';
-import type { RootScreenProps } from '../../navigation/routes';
 import { useIsDesk } from '../../utils/useIsDesk';
 import { useTask } from '../../utils/useTask';
 import { countOf } from '../../utils/words';
@@ -124,10 +124,10 @@ const DutyForm = ({ overview: { groups, community }, first }: DutyFormProps): Re
   );
 };
 
-export const DutyScreen = ({ route }: RootScreenProps<'Duty' | 'FirstDuty'>): ReactElement => {
+const DutyChoice = ({ first }: Pick<DutyFormProps, 'first'>): ReactElement => {
   const { overview } = useOverview();
   const offline = useConnection() === 'offline';
-  const first = route.name === 'FirstDuty';
+
   if (overview) return <DutyForm overview={overview} first={first} />;
   return (
     <Screen
@@ -147,3 +147,11 @@ export const DutyScreen = ({ route }: RootScreenProps<'Duty' | 'FirstDuty'>): Re
     </Screen>
   );
 };
+
+export const DutyScreen = (): ReactElement => <DutyChoice first={false} />;
+
+export const FirstDutyScreen = (): ReactElement => (
+  <WelcomeFrame>
+    <DutyChoice first />
+  </WelcomeFrame>
+);

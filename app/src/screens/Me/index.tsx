@@ -32,7 +32,7 @@ export const MeScreen = (): ReactElement => {
           icon={user.onDuty ? 'shield-check' : 'bell-off'}
           tone={user.onDuty ? 'green' : 'grey'}
           title="Change duty"
-          subtitle={overview ? (describeDuty(overview) ?? 'Off duty') : undefined}
+          subtitle={describeDuty(user, overview?.groups ?? []) ?? 'Off duty'}
           onPress={() => navigation.navigate('Duty')}
         />
       </RowGroup>

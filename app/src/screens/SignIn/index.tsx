@@ -2,6 +2,7 @@ import type { CodeRequested } from '@caregiver-alerts/contract';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Button, IconDisc, Screen } from '../../components/common';
+import { WelcomeFrame } from '../../components/shell/WelcomeFrame';
 import { spacing } from '../../config/theme';
 import { useSession } from '../../contexts';
 import { useAbout } from '../../utils/sessionHooks';
@@ -10,7 +11,6 @@ import { CodeStep } from './CodeStep';
 import { DemoAccounts } from './DemoAccounts';
 import { EmailStep } from './EmailStep';
 import { ServerStep } from './ServerStep';
-import { WelcomePanel } from './WelcomePanel';
 
 const FORM_WIDTH = 440;
 
@@ -51,8 +51,7 @@ export const SignInScreen = (): ReactElement => {
   };
 
   return (
-    <View style={styles.page}>
-      {isDesk && <WelcomePanel />}
+    <WelcomeFrame>
       <Screen maxWidth={FORM_WIDTH}>
         <View style={styles.form}>
           <View style={styles.brand}>
@@ -65,12 +64,11 @@ export const SignInScreen = (): ReactElement => {
           {step()}
         </View>
       </Screen>
-    </View>
+    </WelcomeFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row' },
   form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.xl },
   brand: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
 });

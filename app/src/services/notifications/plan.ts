@@ -6,6 +6,7 @@ import {
 } from '@caregiver-alerts/contract';
 import type { CutOff } from '../session/state';
 import type { Connection, PendingKind } from '../types';
+import { placeOf } from '../../utils/place';
 import type { DutyStatus, Push } from './push';
 
 /** A push and the moment it stands for. It is raised again only when that moment moves on. */
@@ -55,7 +56,7 @@ const MAX_NOTICES = 5;
 
 /** The type and the room, which is all that a notification may say. */
 export const describeAlert = (alert: Alert): string =>
-  `${ALERT_TYPE_LABELS[alert.type]} · ${alert.room ? `Room ${alert.room}` : alert.locationLabel}`;
+  `${ALERT_TYPE_LABELS[alert.type]} · ${placeOf(alert)}`;
 
 export const ringsFor = (alert: Alert, user: User): boolean =>
   alert.state === 'untaken' && user.onDuty && alert.notifiedUserIds.includes(user.id);

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconDisc } from '../../components/common';
 import { colors, spacing } from '../../config/theme';
+import { useIsDesk } from '../../utils/useIsDesk';
+import { AppText, IconDisc } from '../common';
 
 const STEPS = [
   {
@@ -25,8 +26,7 @@ const STEPS = [
   },
 ] as const;
 
-/** Beside the form on a desk monitor. */
-export const WelcomePanel = (): ReactElement => (
+const WelcomePanel = (): ReactElement => (
   <LinearGradient colors={[colors.navy, colors.night]} style={styles.panel}>
     <View style={styles.content}>
       <AppText variant="strong" color="onNightMuted">
@@ -38,7 +38,7 @@ export const WelcomePanel = (): ReactElement => (
       {STEPS.map(({ icon, tone, title, detail }) => (
         <View key={title} style={styles.step}>
           <IconDisc name={icon} tone={tone} />
-          <View style={styles.words}>
+          <View style={styles.fill}>
             <AppText variant="strong" color="onFill">
               {title}
             </AppText>
@@ -52,7 +52,20 @@ export const WelcomePanel = (): ReactElement => (
   </LinearGradient>
 );
 
+/** Around the screens that come before Activity. On a desk monitor it says what the app is for. */
+export const WelcomeFrame = ({ children }: { children: ReactNode }): ReactElement => {
+  const isDesk = useIsDesk();
+  return (
+    <View style={styles.frame}>
+      {isDesk && <WelcomePanel />}
+      <View style={[styles.fill, isDesk && styles.roomy]}>{children}</View>
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  roomy: { padding: spacing.xxl },
   panel: {
     width: '45%',
     alignItems: 'center',
@@ -62,5 +75,5 @@ const styles = StyleSheet.create({
   content: { maxWidth: 480, gap: spacing.xl, padding: spacing.xxl },
   promise: { marginTop: -spacing.sm, marginBottom: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  words: { flex: 1 },
+  fill: { flex: 1 },
 });
