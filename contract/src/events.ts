@@ -1,4 +1,6 @@
 import type { Alert } from './alerts';
+import type { CallPhoneEvents, CallServerEvents } from './calls';
+import type { MessagePhoneEvents, MessageServerEvents } from './messages';
 import type { IsoTime } from './records';
 
 /** Each of these carries the whole Alert. */
@@ -18,14 +20,15 @@ export type AlertEventName = (typeof ALERT_EVENTS)[number];
 /** How often the server sends its sign of life, while it can store alerts and its clocks run. */
 export const PULSE_INTERVAL_MS = 5000;
 
-export interface ServerEvents extends Record<AlertEventName, (alert: Alert) => void> {
+export interface ServerEvents
+  extends Record<AlertEventName, (alert: Alert) => void>, MessageServerEvents, CallServerEvents {
   'server:pulse': (pulse: { now: IsoTime }) => void;
   /** Events may have been lost: fetch everything again. */
   'server:resync': () => void;
   'overview:changed': () => void;
 }
 
-export interface PhoneEvents {
+export interface PhoneEvents extends MessagePhoneEvents, CallPhoneEvents {
   'alert:receipt': (receipt: { alertIds: string[] }, stored?: () => void) => void;
   'phone:status': (status: { canSound: boolean }, stored?: () => void) => void;
 }

@@ -4,6 +4,7 @@ import { AboutController } from './about/about.controller';
 import { AlertsModule } from './alerts/alerts.module';
 import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
+import { CallsModule } from './calls/calls.module';
 import { Clock } from './common/clock';
 import { RefusalFilter } from './common/refusal.filter';
 import { validationPipe } from './common/validation.pipe';
@@ -13,9 +14,18 @@ import { DutyModule } from './duty/duty.module';
 import { EngineModule } from './engine/engine.module';
 import { FeedModule } from './feed/feed.module';
 import { HealthController } from './health/health.controller';
+import { MessagesModule } from './messages/messages.module';
 
 @Module({
-  imports: [EngineModule, AlertsModule, AuthModule, DutyModule, FeedModule],
+  imports: [
+    EngineModule,
+    AlertsModule,
+    AuthModule,
+    DutyModule,
+    FeedModule,
+    MessagesModule,
+    CallsModule,
+  ],
   controllers: [AboutController, HealthController],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },

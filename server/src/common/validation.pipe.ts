@@ -17,3 +17,7 @@ export const validationPipe = new ValidationPipe({
   stopAtFirstError: true,
   exceptionFactory: refuse,
 });
+
+/** Holds a socket event's payload to a DTO, as the pipe does a request's body. */
+export const validated = <Dto>(metatype: new () => Dto, payload: unknown): Promise<Dto> =>
+  validationPipe.transform(payload, { type: 'body', metatype });

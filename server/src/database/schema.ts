@@ -1,5 +1,7 @@
 import type { AlertEventKind, AlertType, LocationKind, Role } from '@caregiver-alerts/contract';
 import type { Generated, Kysely } from 'kysely';
+import type { CallTables } from '../calls/tables';
+import type { MessageTables } from '../messages/tables';
 
 // One schema serves SQLite and PostgreSQL, so it keeps to text and integers.
 
@@ -18,7 +20,7 @@ interface Archivable extends Owned {
   archived: Generated<Flag>;
 }
 
-export interface Schema {
+export interface Schema extends MessageTables, CallTables {
   /** One row: whether this database is the demo's or a real one. */
   installation: { mode: string };
   communities: {

@@ -1,0 +1,141 @@
+import {
+  CALL_LIMITS,
+  type CallRef,
+  type CallSignal,
+  type InviteAnswer,
+} from '@caregiver-alerts/contract';
+import {
+  BadRequestException,
+  ConflictException,
+  Injectable,
+  NotFoundException,
+  PayloadTooLargeException,
+} from '@nestjs/common';
+import { Clock, SECOND } from '../common/clock';
+import { isRecord } from '../common/json-body';
+import { perMinuteLimit } from '../common/per-minute-limit';
+import { validated } from '../common/validation.pipe';
+import { ServerConfig } from '../config/server-config';
+import { Database } from '../database/database';
+import { Realtime, type Phone } from '../realtime/realtime.service';
+import { Rosters } from '../roster/rosters.service';
+import { removeCall, requireCall } from './call-store';
+import { CallWatch } from './call-watch.service';
+import { CallDto, InviteDto } from './dto/calls.dto';
+
+const notRinging = (): Error => new ConflictException('That call is not ringing on this phone.');
+
+/** Sets up app-to-app calls. The audio goes from phone to phone, never through the server. */
+@Injectable()
+export class Calls {
+  constructor(
+    private readonly database: Database,
+    private readonly realtime: Realtime,
+    private readonly rosters: Rosters,
+    private readonly watch: CallWatch,
+    private readonly clock: Clock,
+    private readonly config: ServerConfig,
+  ) {
+    const limitInvites = perMinuteLimit(config, CALL_LIMITS.invitesAMinute, 'calls');
+    realtime.handle('call:invite', async (phone, payload) => {
+      await limitInvites(phone.userId);
+      return this.invite(phone, (await validated(InviteDto, payload)).calleeId);
+    });
+
+    const actions = {
+      accept: (phone, call) => this.accept(phone, call),
+      decline: (phone, call) => this.decline(phone, call),
+      end: (phone, call) => this.end(phone, call),
+      signal: (phone, call, signal) => this.relay(phone, call, signal),
+    } satisfies Record<string, (phone: Phone, call: CallRef, signal: unknown) => Promise<void>>;
+    for (const name of Object.keys(actions) as (keyof typeof actions)[]) {
+      realtime.handle(`call:${name}`, async (phone, payload) => {
+        const { callId } = await validated(CallDto, payload);
+        await actions[name](phone, { callId }, payload.signal);
+        return { callId };
+      });
+    }
+  }
+
+  private async invite(phone: Phone, calleeId: string): Promise<InviteAnswer> {
+    const { userId: callerId, communityId } = phone;
+    if (calleeId === callerId) throw new BadRequestException('You cannot call yourself.');
+    const db = this.database.read;
+    const revisions = await this.rosters.revisionsOf(db, communityId);
+    const { users } = await this.rosters.at(db, revisions);
+    const [caller, callee] = [users.get(callerId), users.get(calleeId)];
+    if (!caller || !callee) throw new NotFoundException('That person was not found.');
+    const connected = await this.rosters.connectedAt(db, revisions);
+    if (callee.archived || !connected.has(calleeId)) return { reason: 'unreachable' };
+
+    // A call left by a dead server must not keep anyone busy.
+    await this.watch.check();
+    const callId = crypto.randomUUID();
+    const isRinging = await this.database.write(async trx => {
+      const busy = await trx
+        .selectFrom('callLegs')
+        .select('userId')
+        .where('userId', 'in', [callerId, calleeId])
+        .execute();
+      if (busy.some(leg => leg.userId === callerId))
+        throw new ConflictException('You are already in a call.');
+      if (busy.length > 0) return false;
+      const ringsUntil = this.clock.now() + CALL_LIMITS.ringSec * SECOND;
+      await trx
+        .insertInto('callLegs')
+        .values([
+          { callId, communityId, userId: callerId, ...this.watch.hold(phone.socketId) },
+          { callId, communityId, userId: calleeId, socketId: null, expiresAt: ringsUntil },
+        ])
+        .execute();
+      return true;
+    });
+    if (!isRinging) return { reason: 'busy' };
+
+    const call = { callId, iceServers: this.config.iceServers };
+    const callerName = caller.displayName;
+    this.realtime.send([calleeId], 'call:invite', { ...call, callerId, callerName });
+    return call;
+  }
+
+  private async accept(phone: Phone, call: CallRef): Promise<void> {
+    const addresses = await this.database.write(async trx => {
+      const { mine, theirs } = await requireCall(trx, phone, call.callId);
+      if (mine.socketId || !theirs.socketId) throw notRinging();
+      await trx
+        .updateTable('callLegs')
+        .set(this.watch.hold(phone.socketId))
+        .where('userId', '=', mine.userId)
+        .execute();
+      return [theirs.socketId, mine.userId];
+    });
+    this.realtime.send(addresses, 'call:accept', call);
+  }
+
+  private async decline(phone: Phone, call: CallRef): Promise<void> {
+    const addresses = await this.database.write(async trx => {
+      const { mine } = await requireCall(trx, phone, call.callId);
+      if (mine.socketId) throw notRinging();
+      return removeCall(trx, call.callId);
+    });
+    this.realtime.send(addresses, 'call:decline', call);
+  }
+
+  private async end(phone: Phone, call: CallRef): Promise<void> {
+    const addresses = await this.database.write(async trx => {
+      await requireCall(trx, phone, call.callId);
+      return removeCall(trx, call.callId);
+    });
+    this.realtime.send(addresses, 'call:end', { ...call, reason: 'hung_up' });
+  }
+
+  private async relay(phone: Phone, call: CallRef, signal: unknown): Promise<void> {
+    if (!isRecord(signal)) throw new BadRequestException('signal must be one JSON object.');
+    if (Buffer.byteLength(JSON.stringify(signal)) > CALL_LIMITS.signalBytes)
+      throw new PayloadTooLargeException(`A signal is ${CALL_LIMITS.signalBytes} bytes at most.`);
+    const { mine, theirs } = await requireCall(this.database.read, phone, call.callId);
+    if (!mine.socketId || !theirs.socketId)
+      throw new ConflictException('That call has not been accepted yet.');
+    this.realtime.send([theirs.socketId], 'call:signal', { ...call, signal: signal as CallSignal });
+  }
+}

@@ -1,0 +1,16 @@
+import type { EpochMs } from '../database/schema';
+
+/** One end of a call. A person with a leg is busy. */
+export interface CallLeg {
+  userId: string;
+  communityId: string;
+  callId: string;
+  /** The phone that is in the call. Null while all of the person's phones ring. */
+  socketId: string | null;
+  /** When the ringing stops, or when the server that holds the socket is taken for dead. */
+  expiresAt: EpochMs;
+}
+
+export interface CallTables {
+  callLegs: CallLeg;
+}

@@ -1,0 +1,69 @@
+import { MESSAGE_LIMITS, type Conversation, type Message } from '@caregiver-alerts/contract';
+import { Body, Controller, Delete, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { OpenTo, SignedInCaller, type Caller } from '../auth/access';
+import { perMinuteLimit, type PerMinuteLimit } from '../common/per-minute-limit';
+import { ServerConfig } from '../config/server-config';
+import { Conversations } from './conversations.service';
+import { ConversationDto, MessageDto, MessagePageDto, ReadDto } from './dto/messages.dto';
+import { Messages } from './messages.service';
+
+@Controller()
+@OpenTo('staff')
+export class MessagesController {
+  private readonly limitWrites: PerMinuteLimit;
+
+  constructor(
+    private readonly conversations: Conversations,
+    private readonly messages: Messages,
+    config: ServerConfig,
+  ) {
+    this.limitWrites = perMinuteLimit(config, MESSAGE_LIMITS.writesAMinute, 'messages');
+  }
+
+  @Get('conversations')
+  @ApiOperation({ summary: 'Your conversations with their unread counts, most recent first' })
+  list(@SignedInCaller() caller: Caller): Promise<Conversation[]> {
+    return this.conversations.list(caller);
+  }
+
+  @Post('conversations')
+  @ApiOperation({ summary: 'Start a conversation, or get the one that these people already have' })
+  async open(
+    @SignedInCaller() caller: Caller,
+    @Body() body: ConversationDto,
+  ): Promise<Conversation> {
+    await this.limitWrites(caller.user.id);
+    return this.conversations.open(caller, body);
+  }
+
+  @Post('conversations/:id/read')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Mark it read, up to `position` or to its end' })
+  markRead(
+    @SignedInCaller() caller: Caller,
+    @Param('id') id: string,
+    @Body() body: ReadDto,
+  ): Promise<Conversation> {
+    return this.conversations.markRead(caller, id, body.position);
+  }
+
+  @Get('messages')
+  @ApiOperation({ summary: 'A page of messages, newest first; `before` gives earlier pages' })
+  page(@SignedInCaller() caller: Caller, @Query() query: MessagePageDto): Promise<Message[]> {
+    return this.messages.page(caller, query);
+  }
+
+  @Post('messages')
+  @ApiOperation({ summary: 'Send a message; a repeated clientId is the same message' })
+  async send(@SignedInCaller() caller: Caller, @Body() body: MessageDto): Promise<Message> {
+    await this.limitWrites(caller.user.id);
+    return this.messages.send(caller, body);
+  }
+
+  @Delete('messages/:id')
+  @ApiOperation({ summary: 'Delete a message from your own view; the others keep it' })
+  hide(@SignedInCaller() caller: Caller, @Param('id') id: string): Promise<Message> {
+    return this.messages.hide(caller, id);
+  }
+}
