@@ -20,15 +20,19 @@ const fingerprintOf = paths => {
   return hash.digest('hex');
 };
 
-const buildServer = async () => {
+const isInstalledPackage = (id, importer) =>
+  importer !== undefined &&
+  /^[@a-z]/.test(id) &&
+  !/^(@caregiver-alerts\/|@oxc-project\/|[a-z]:\\)/i.test(id);
+
+const bundle = (input, tsconfig, file) => async () => {
   const { build } = await import('rolldown');
   await build({
-    input: 'server/src/cli/main.ts',
-    tsconfig: 'server/tsconfig.json',
+    input,
+    tsconfig,
     platform: 'node',
-    external: id =>
-      /^[@a-z]/.test(id) && !/^(server\/|@caregiver-alerts\/|@oxc-project\/|[a-z]:\\)/i.test(id),
-    output: { file: 'dist/cli.js', banner: '#!/usr/bin/env node' },
+    external: isInstalledPackage,
+    output: { file, banner: '#!/usr/bin/env node' },
   });
 };
 
@@ -37,7 +41,16 @@ const buildWeb = () =>
 
 const shared = ['contract/src', 'package-lock.json'];
 const parts = {
-  server: { output: 'dist/cli.js', build: buildServer, inputs: ['server/src', 'scripts/build.js'] },
+  bench: {
+    output: 'dist/bench.js',
+    build: bundle('bench/main.ts', 'bench/tsconfig.json', 'dist/bench.js'),
+    inputs: ['bench', 'server/src'],
+  },
+  server: {
+    output: 'dist/cli.js',
+    build: bundle('server/src/cli/main.ts', 'server/tsconfig.json', 'dist/cli.js'),
+    inputs: ['server/src', 'scripts/build.js'],
+  },
   web: {
     output: 'dist/web/index.html',
     build: buildWeb,
@@ -52,7 +65,7 @@ const parts = {
   },
 };
 
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(parts);
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : ['server', 'web'];
 mkdirSync('dist', { recursive: true });
 for (const name of wanted) {
   const { output, build, inputs } = parts[name];
