@@ -4,6 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
 import { Clock, SECOND } from './common/clock';
+import { log } from './common/log';
 import type { ServerConfig } from './config/server-config';
 import type { Database } from './database/database';
 import { openDatabase } from './database/open-database';
@@ -23,6 +24,8 @@ export interface RunningServer {
 /** Room for every phone to reconnect at once. */
 const CONNECTION_BACKLOG = 4096;
 
+const REQUEST_GRACE_MS = 3 * SECOND;
+
 const createApp = async (
   config: ServerConfig,
   database: Database,
@@ -40,7 +43,7 @@ const createApp = async (
     AppModule.with(config, database, clock),
     adapter,
     {
-      logger: ['error'],
+      logger: { log() {}, warn() {}, error: err => log.error({ err }, 'the framework failed') },
       bodyParser: false,
       abortOnError: false,
     },
@@ -49,8 +52,18 @@ const createApp = async (
   acceptJsonBodies(fastify);
   if (config.webDir) await serveWebApp(fastify, config.webDir);
   serveApiDocs(app);
-  app.get(Realtime).attach(app.getHttpServer());
   return app;
+};
+
+/** Closing waits for every connection, so each is ended once it is answered, or out of time. */
+const closeApp = async (app: NestFastifyApplication): Promise<void> => {
+  const http = app.getHttpServer();
+  const giveUpAt = performance.now() + REQUEST_GRACE_MS;
+  const sweeping = setInterval(() => {
+    if (performance.now() > giveUpAt) http.closeAllConnections();
+    else if (!http.listening) http.closeIdleConnections();
+  }, 20);
+  await app.close().finally(() => clearInterval(sweeping));
 };
 
 export const startServer = async (
@@ -66,7 +79,8 @@ export const startServer = async (
     const database = await openDatabase(config);
     closers.push(() => database.close());
     const app = await createApp(config, database, clock);
-    closers.push(() => app.close());
+    closers.push(() => closeApp(app));
+    await app.get(Realtime).attach(app.getHttpServer());
     await app.listen({ port: config.port, host: config.host, backlog: CONNECTION_BACKLOG });
     return { app, url: await app.getUrl(), stop };
   } catch (error) {

@@ -1,17 +1,34 @@
+import { SECOND } from '../common/clock';
 import { log } from '../common/log';
 import type { ServerConfig } from '../config/server-config';
 import { startServer, type RunningServer } from '../start-server';
 
+/** Whatever was acknowledged is on disk already, so leaving early loses nothing. */
+const SHUTDOWN_LIMIT_MS = 5 * SECOND;
+
 /** Starts the server, and shuts it down cleanly on SIGINT or SIGTERM. */
 export const runUntilStopped = async (config: ServerConfig): Promise<RunningServer> => {
   const server = await startServer(config);
-  let stopping: Promise<void> | undefined;
-  const shutDown = (signal: string): void => {
-    stopping ??= server.stop().then(() => {
-      log.info({ signal }, 'stopped');
+  log.info({ url: server.url, database: config.databaseUrl ? 'postgres' : 'sqlite' }, 'started');
+
+  let isStopping = false;
+  const shutDown = async (signal: string): Promise<void> => {
+    // Under npm, Ctrl-C arrives twice.
+    if (isStopping) return;
+    isStopping = true;
+    setTimeout(() => {
+      log.warn({ signal }, 'stopped without waiting any longer');
       process.exit(0);
-    });
+    }, SHUTDOWN_LIMIT_MS);
+    await server.stop();
+    log.info({ signal }, 'stopped');
+    process.exit(0);
   };
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
+  // Node would print the whole error, and a database's can hold the row that it refused.
+  process.on('uncaughtException', err => {
+    log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
   return server;
 };

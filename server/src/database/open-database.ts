@@ -3,9 +3,15 @@ import { SetupError } from '../common/setup-error';
 import type { StorageConfig } from '../config/server-config';
 import { Database } from './database';
 import { MIGRATIONS } from './migrations';
-import { connectPostgres } from './postgres';
+import { connectPostgres, withPatientPostgres } from './postgres';
 import type { Queries } from './schema';
 import { connectSqlite } from './sqlite';
+
+export const NEWER_FORMAT =
+  'It was written by a newer release of caregiver-alerts. Install that release or a later one.';
+
+const explain = ({ message, code }: Error & { code?: string }): string =>
+  /previously executed migration .* is missing/.test(message) ? NEWER_FORMAT : message || `${code}`;
 
 const migrate = async (db: Queries): Promise<void> => {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
@@ -13,7 +19,7 @@ const migrate = async (db: Queries): Promise<void> => {
   const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
   if (isSqlite) await sql`begin`.execute(db);
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new SetupError(`The database could not be opened: ${(error as Error).message}`);
+  if (error) throw new SetupError(`The database could not be opened. ${explain(error as Error)}`);
   if (isSqlite) await sql`commit`.execute(db);
 };
 
@@ -30,7 +36,8 @@ export const openDatabase = async (config: StorageConfig): Promise<Database> => 
     : connectSqlite(config);
   const database = new Database(connections);
   try {
-    await migrate(connections.writer);
+    if (config.databaseUrl) await withPatientPostgres(config.databaseUrl, migrate);
+    else await migrate(connections.writer);
 
     const owner = await database.write(trx => claim(trx, config.mode));
     if (owner !== config.mode) {

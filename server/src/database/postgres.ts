@@ -1,5 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
+import type { Socket } from 'node:net';
 import pg from 'pg';
+import { SECOND } from '../common/clock';
 import { log } from '../common/log';
 import type { Connections } from './database';
 import type { Queries } from './schema';
@@ -7,22 +9,44 @@ import type { Queries } from './schema';
 // Times are the only 64-bit columns, and fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+export const APPLICATION_NAME = 'caregiver-alerts';
+
 const WRITE_LOCK = 0x63616c6c;
+const READ_ONLY_TRANSACTION = '25006';
+/** Just over a write's statement timeout, so that only a dead link reaches it. */
+const SILENCE_MS = 6 * SECOND;
 
-export const postgresOptions = (databaseUrl: string): pg.ClientConfig => ({
-  connectionString: databaseUrl,
-  connectionTimeoutMillis: 5000,
-  keepAlive: true,
-  keepAliveInitialDelayMillis: 5000,
-});
+const socketOf = (client: pg.ClientBase): Socket =>
+  (client as pg.Client).connection.stream as Socket;
 
-/** Without a listener, a dropped connection is an uncaught error that ends the process. */
-export const survivesDrop = <Client extends pg.ClientBase>(client: Client): Client =>
+const watch = (client: pg.ClientBase): void => {
+  const drop = (why: string): void => void socketOf(client).destroy(new Error(why));
+  // Without a listener, a dropped connection is an uncaught error that ends the process.
   client.on('error', err => log.warn({ err }, 'a PostgreSQL connection dropped'));
+  socketOf(client).on('timeout', () => drop('PostgreSQL did not answer'));
+  // After a failover, a new connection may find the new primary. This one never will.
+  (client as pg.Client).connection.on('errorMessage', ({ code }) => {
+    if (code === READ_ONLY_TRANSACTION) drop('PostgreSQL is read-only');
+  });
+};
 
-export const openPool = (databaseUrl: string, options: pg.PoolConfig): pg.Pool =>
-  new pg.Pool({ ...postgresOptions(databaseUrl), ...options })
-    .on('connect', survivesDrop)
+/** A connection in use is dropped after `silenceMs` with no traffic. TCP would take many minutes. */
+export const openPool = (
+  databaseUrl: string,
+  options: pg.PoolConfig,
+  silenceMs = SILENCE_MS,
+): pg.Pool =>
+  new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: APPLICATION_NAME,
+    connectionTimeoutMillis: 5 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 5 * SECOND,
+    ...options,
+  })
+    .on('connect', watch)
+    .on('acquire', client => socketOf(client).setTimeout(silenceMs))
+    .on('release', (_, client) => socketOf(client).setTimeout(0))
     .on('error', () => undefined);
 
 const withKysely = (pool: pg.Pool): Queries =>
@@ -33,7 +57,16 @@ export const connectPostgres = (databaseUrl: string): Connections => ({
   writer: withKysely(openPool(databaseUrl, { max: 1, idleTimeoutMillis: 0 })),
   // The timeouts keep a server that froze while holding the lock from stopping the others.
   begin: `begin isolation level read committed;
-    set local idle_in_transaction_session_timeout = '2s';
+    set local idle_in_transaction_session_timeout = '1500ms';
     set local statement_timeout = '5s';
     select pg_advisory_xact_lock(${WRITE_LOCK})`,
 });
+
+/** For work that may rightly take long, such as a migration. */
+export const withPatientPostgres = <Result>(
+  databaseUrl: string,
+  work: (db: Queries) => Promise<Result>,
+): Promise<Result> => {
+  const db = withKysely(openPool(databaseUrl, { max: 1 }, 0));
+  return work(db).finally(() => db.destroy());
+};

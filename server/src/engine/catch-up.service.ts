@@ -1,15 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { SECOND } from '../common/clock';
+import { log } from '../common/log';
 import { inChunks } from '../database/batches';
 import { Database } from '../database/database';
 import { Realtime } from '../realtime/realtime.service';
 import { Vitals } from './vitals.service';
 
-/** Once servers can hear each other again, makes up for whatever did not cross between them. */
+/** After a fault, makes up for whatever this server's phones may have missed. */
 @Injectable()
 export class CatchUp {
   private isNeeded = false;
+  private wasHealthy = true;
+  private failuresCaughtUp = 0;
 
   constructor(
     private readonly database: Database,
@@ -21,10 +24,22 @@ export class CatchUp {
 
   @Interval(SECOND)
   async run(): Promise<void> {
+    this.noteRecovery();
     if (!this.isNeeded || this.vitals.isStalled) return;
     this.isNeeded = false;
-    this.realtime.sendEverywhere('server:resync');
+    this.realtime.sendHere('all', 'server:resync');
     await this.dropSignedOutPhones().catch(() => (this.isNeeded = true));
+  }
+
+  private noteRecovery(): void {
+    const { isHealthy, storeFailures } = this.vitals;
+    if (isHealthy && !this.wasHealthy) log.info('can deliver alerts again');
+    if (!isHealthy && this.wasHealthy) log.error('cannot deliver alerts');
+    this.wasHealthy = isHealthy;
+    if (!isHealthy || storeFailures === this.failuresCaughtUp) return;
+    this.failuresCaughtUp = storeFailures;
+    // A commit whose answer was lost is stored all the same, and nobody was told of it.
+    this.realtime.announceLoss();
   }
 
   private async dropSignedOutPhones(): Promise<void> {

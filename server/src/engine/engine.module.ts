@@ -3,6 +3,7 @@ import {
   Module,
   type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
+  type OnApplicationShutdown,
 } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AuditLog } from '../audit/audit-log';
@@ -27,7 +28,9 @@ const shared = [AuditLog, CommunityChanges, Deadlines, Engine, Realtime, Rosters
   providers: [...shared, CatchUp, Heartbeat, Presence, Pulse],
   exports: shared,
 })
-export class EngineModule implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class EngineModule
+  implements OnApplicationBootstrap, BeforeApplicationShutdown, OnApplicationShutdown
+{
   constructor(
     private readonly heartbeat: Heartbeat,
     private readonly deadlines: Deadlines,
@@ -43,8 +46,14 @@ export class EngineModule implements OnApplicationBootstrap, BeforeApplicationSh
 
   async beforeApplicationShutdown(): Promise<void> {
     this.pulse.stop();
-    await this.deadlines.stop();
-    await this.heartbeat.stop();
+    const stopping = Promise.all([this.deadlines.stop(), this.heartbeat.stop()]);
+    // Phones can move to another server without waiting on this one's database.
+    this.realtime.dropPhones();
+    await stopping;
+  }
+
+  /** The last request has been answered by now, and its events still have to reach other servers. */
+  async onApplicationShutdown(): Promise<void> {
     await this.realtime.close();
   }
 }

@@ -71,7 +71,7 @@ export class Heartbeat {
     if (deadIds.length > 0) {
       await this.presence.forgetServers(ledger, deadIds);
       // One may have died between a commit and its push.
-      ledger.afterCommit(() => this.realtime.sendEverywhere('server:resync'));
+      if (this.config.databaseUrl) ledger.afterCommit(() => this.realtime.announceLoss());
     }
 
     const row = { id, seenAt, awakeSince: this.awakeSince };

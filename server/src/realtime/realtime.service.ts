@@ -32,7 +32,7 @@ type PhoneHandler = (phone: Phone, payload: Record<string, unknown>) => Promise<
 interface PhoneLifecycle {
   connected: [Phone];
   disconnected: [Phone];
-  /** Events between servers may have been lost. */
+  /** This server's phones may have missed events. */
   relayLoss: [];
 }
 
@@ -67,9 +67,13 @@ export class Realtime extends EventEmitter<PhoneLifecycle> {
     super();
   }
 
-  attach(httpServer: HttpServer): void {
+  get hearsOtherServers(): boolean {
+    return this.relay?.isListening() ?? true;
+  }
+
+  async attach(httpServer: HttpServer): Promise<void> {
     if (this.config.databaseUrl) {
-      this.relay = openPostgresRelay(this.config.databaseUrl, () => this.emit('relayLoss'));
+      this.relay = await openPostgresRelay(this.config.databaseUrl, () => this.emit('relayLoss'));
       this.io.adapter(this.relay.adapter);
     }
     this.io.use((socket, next) => {
@@ -91,10 +95,13 @@ export class Realtime extends EventEmitter<PhoneLifecycle> {
   }
 
   /** Drops each link without a goodbye, since a client never retries after being told to go. */
-  async close(): Promise<void> {
+  dropPhones(): void {
     this.closed = true;
     this.io.engine?.close();
     for (const link of this.links) link.destroy();
+  }
+
+  async close(): Promise<void> {
     await this.io.sockets.adapter.close();
     await this.relay?.close();
   }
@@ -124,8 +131,10 @@ export class Realtime extends EventEmitter<PhoneLifecycle> {
     target.emit<string>(event, ...payload);
   }
 
-  sendEverywhere(event: 'server:resync'): void {
-    this.io.emit(event);
+  /** For when a change may have been stored and never pushed. Every server emits `relayLoss`. */
+  announceLoss(): void {
+    if (this.relay) this.relay.announceLoss();
+    else this.emit('relayLoss');
   }
 
   /** Closes the sockets of a user, or of a token's hash, on every server. */
