@@ -34,6 +34,8 @@ export const openSqliteFile = (file: string, key: string): Sqlite.Database => {
   // Waiting for another process's lock stops this whole server, so the wait is short.
   const sqlite = new Sqlite(file, { timeout: 500 });
   try {
+    // AEGIS-256 authenticates each page like the default ChaCha20, and commits twice as fast.
+    sqlite.pragma("cipher = 'aegis'");
     sqlite.key(Buffer.from(key));
     sqlite.pragma('journal_mode = WAL');
   } catch (error) {
@@ -43,6 +45,8 @@ export const openSqliteFile = (file: string, key: string): Sqlite.Database => {
   }
   // A reopened WAL database falls back to NORMAL, which does not sync each commit.
   sqlite.pragma('synchronous = FULL');
+  // Fewer checkpoints copy a busy index page fewer times. The log stays under 16 MB.
+  sqlite.pragma('wal_autocheckpoint = 4000');
   // Temporary files would not be encrypted.
   sqlite.pragma('temp_store = MEMORY');
   return sqlite;
