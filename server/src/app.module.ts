@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { AboutController } from './about/about.controller';
+import { AdminModule } from './admin/admin.module';
 import { AlertsModule } from './alerts/alerts.module';
 import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
@@ -8,10 +9,12 @@ import { CallsModule } from './calls/calls.module';
 import { Clock } from './common/clock';
 import { RefusalFilter } from './common/refusal.filter';
 import { validationPipe } from './common/validation.pipe';
+import { CommunityController } from './community/community.controller';
 import { ServerConfig } from './config/server-config';
 import { Database } from './database/database';
 import { DutyModule } from './duty/duty.module';
 import { EngineModule } from './engine/engine.module';
+import { ExportsController } from './exports/exports.controller';
 import { FeedModule } from './feed/feed.module';
 import { HealthController } from './health/health.controller';
 import { MessagesModule } from './messages/messages.module';
@@ -19,6 +22,7 @@ import { MessagesModule } from './messages/messages.module';
 @Module({
   imports: [
     EngineModule,
+    AdminModule,
     AlertsModule,
     AuthModule,
     DutyModule,
@@ -26,7 +30,7 @@ import { MessagesModule } from './messages/messages.module';
     MessagesModule,
     CallsModule,
   ],
-  controllers: [AboutController, HealthController],
+  controllers: [AboutController, CommunityController, ExportsController, HealthController],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },
     { provide: APP_FILTER, useClass: RefusalFilter },

@@ -2,21 +2,27 @@ import type { About } from '@caregiver-alerts/contract';
 import { Controller, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { OpenTo } from '../auth/access';
+import { hasCommunity } from '../community/found-community';
+import { ServerConfig } from '../config/server-config';
 import { Database } from '../database/database';
+import { loadDemoKit } from '../demo/demo-kit';
 
 @Controller('about')
 @OpenTo('anyone')
 export class AboutController {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly config: ServerConfig,
+  ) {}
 
   @Get()
   @ApiOperation({ summary: 'What this server is, and whether it has been set up' })
   async about(): Promise<About> {
-    const community = await this.database.read
-      .selectFrom('communities')
-      .select('id')
-      .limit(1)
-      .executeTakeFirst();
-    return { product: 'caregiver-alerts', setUp: community !== undefined, demo: null };
+    const { read } = this.database;
+    return {
+      product: 'caregiver-alerts',
+      setUp: await hasCommunity(read),
+      demo: this.config.mode === 'demo' ? await loadDemoKit(read) : null,
+    };
   }
 }

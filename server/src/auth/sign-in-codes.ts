@@ -1,8 +1,10 @@
-import { LIMITS } from '@caregiver-alerts/contract';
+import { LIMITS, type IssuedCode } from '@caregiver-alerts/contract';
 import { randomInt } from 'node:crypto';
-import { MINUTE } from '../common/clock';
+import { AuditLog } from '../audit/audit-log';
+import { MINUTE, toIso, type Clock } from '../common/clock';
 import { hashSecret } from '../common/secrets';
 import { toFlag, type Queries } from '../database/schema';
+import type { Account } from './accounts';
 
 export const CODE_MINUTES = 10;
 const TRIES_A_CODE = 5;
@@ -21,7 +23,7 @@ export class SignInCodes {
     private readonly now: number,
   ) {}
 
-  async issue({ mailed }: { mailed: boolean }): Promise<{ code: string; expiresAt: number }> {
+  async issue({ mailed }: { mailed: boolean }): Promise<IssuedCode> {
     const { trx, userId, now } = this;
     const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
     const expiresAt = now + CODE_MINUTES * MINUTE;
@@ -40,7 +42,7 @@ export class SignInCodes {
         triesLeft: TRIES_A_CODE,
       })
       .execute();
-    return { code, expiresAt };
+    return { code, expiresAt: toIso(expiresAt) };
   }
 
   async mailedCount(): Promise<number> {
@@ -76,3 +78,19 @@ export class SignInCodes {
       .execute();
   }
 }
+
+/** `actorId` is the manager who hands it over, or null for the installer. */
+export const issueCodeByHand = async (
+  trx: Queries,
+  clock: Clock,
+  { id, communityId }: Account,
+  actorId: string | null,
+): Promise<IssuedCode> => {
+  await new AuditLog(clock).record(trx, {
+    communityId,
+    actorId,
+    action: 'users.code',
+    subjectId: id,
+  });
+  return new SignInCodes(trx, id, clock.now()).issue({ mailed: false });
+};

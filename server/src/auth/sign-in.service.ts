@@ -1,6 +1,5 @@
 import type { CodeRequested, SignedIn } from '@caregiver-alerts/contract';
 import {
-  BadRequestException,
   HttpException,
   Injectable,
   NotFoundException,
@@ -8,6 +7,7 @@ import {
 } from '@nestjs/common';
 import { AuditLog } from '../audit/audit-log';
 import { Clock } from '../common/clock';
+import { FieldRefusal } from '../common/field-refusal';
 import { ServerConfig } from '../config/server-config';
 import { Database } from '../database/database';
 import type { Queries } from '../database/schema';
@@ -73,10 +73,7 @@ export class SignIn {
     });
     if (outcome.token === undefined) {
       await this.failures.note(address, account.id);
-      throw new BadRequestException({
-        message: outcome.refusal,
-        fields: { code: outcome.refusal },
-      });
+      throw new FieldRefusal(400, 'code', outcome.refusal);
     }
     return { token: outcome.token, user: await this.putManagerOnCall(account) };
   }

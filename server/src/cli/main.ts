@@ -1,12 +1,18 @@
 import 'reflect-metadata';
 import { program } from 'commander';
 import { SetupError } from '../common/setup-error';
+import { codeCommand } from './code.command';
+import { demoCommand } from './demo.command';
 import { serveCommand } from './serve.command';
+import { setupCommand } from './setup.command';
 
 program
   .name('caregiver-alerts')
   .description("Puts a resident's call for help on every assigned caregiver's phone.")
-  .addCommand(serveCommand);
+  .addCommand(demoCommand)
+  .addCommand(setupCommand)
+  .addCommand(serveCommand)
+  .addCommand(codeCommand);
 
 try {
   await program.parseAsync();

@@ -12,7 +12,7 @@ import { Watchdog } from './watchdog.service';
 @Module({
   controllers: [FeedController],
   providers: [AlertReferences, Feed, FeedSenders, Troubles, Watchdog],
-  exports: [Feed],
+  exports: [AlertReferences, Feed],
 })
 export class FeedModule implements OnModuleInit {
   constructor(

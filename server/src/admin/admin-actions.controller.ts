@@ -1,0 +1,29 @@
+import type { Alert, IssuedCode, LoggedEvent } from '@caregiver-alerts/contract';
+import { Controller, Get, Param, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { OpenTo, SignedInCaller, type Caller } from '../auth/access';
+import { AdminActions } from './admin-actions.service';
+
+@Controller()
+@OpenTo('managers')
+export class AdminActionsController {
+  constructor(private readonly actions: AdminActions) {}
+
+  @Post('users/:id/code')
+  @ApiOperation({ summary: 'Issue a sign-in code to hand over, for when there is no mail' })
+  issueCode(@SignedInCaller() caller: Caller, @Param('id') id: string): Promise<IssuedCode> {
+    return this.actions.issueCode(caller, id);
+  }
+
+  @Post('devices/:id/test')
+  @ApiOperation({ summary: 'Raise a real alert from a device, marked as a test' })
+  testDevice(@SignedInCaller() { user }: Caller, @Param('id') id: string): Promise<Alert> {
+    return this.actions.testDevice(user, id);
+  }
+
+  @Get('feed-log')
+  @ApiOperation({ summary: 'The latest feed events that were only logged, newest first' })
+  feedLog(@SignedInCaller() { user }: Caller): Promise<LoggedEvent[]> {
+    return this.actions.loggedEvents(user.communityId);
+  }
+}

@@ -1,0 +1,118 @@
+import {
+  LIMITS,
+  LOCATION_KINDS,
+  MAPPED_TYPES,
+  ROLES,
+  type LocationKind,
+  type MappedType,
+  type Role,
+} from '@caregiver-alerts/contract';
+import { ArrayMaxSize } from 'class-validator';
+import { EmailField } from '../../auth/dto/email-field';
+import { FlagField, IdField, IdListField, TextField } from '../../common/fields';
+import { ChoiceField, CodeField, DialNumberField, WholeNumberField } from './admin-fields';
+
+const { nameLength, deviceIdLength, escalationLevels, outOfServiceHours } = LIMITS;
+const optional = { optional: true };
+const clearable = { optional: true, nullable: true };
+
+export class UserDto {
+  @EmailField()
+  email!: string;
+
+  @TextField('Name', nameLength)
+  displayName!: string;
+
+  @ChoiceField('Role', ROLES)
+  role!: Role;
+
+  @IdListField('Groups', optional)
+  groupIds?: string[];
+}
+
+export class GroupDto {
+  @TextField('Name', nameLength)
+  name!: string;
+
+  @IdListField('Members', optional)
+  memberIds?: string[];
+
+  @ArrayMaxSize(escalationLevels, { message: `There can be ${escalationLevels} levels at most.` })
+  @IdListField('Escalation groups', optional)
+  escalationGroupIds?: string[];
+}
+
+export class ResidentDto {
+  @TextField('First name', nameLength)
+  firstName!: string;
+
+  @TextField('Last name', nameLength)
+  lastName!: string;
+
+  @CodeField('Room', nameLength)
+  room!: string;
+
+  @IdField('Group', clearable)
+  groupId?: string | null;
+
+  @FlagField('Care notes', optional)
+  careNoteFlag?: boolean;
+
+  @IdField('Handset', clearable)
+  handsetId?: string | null;
+}
+
+export class LabelDto {
+  @CodeField('Label', nameLength)
+  label!: string;
+}
+
+export class LocationDto extends LabelDto {
+  @ChoiceField('Kind', LOCATION_KINDS)
+  kind!: LocationKind;
+
+  @IdField('Group', clearable)
+  groupId?: string | null;
+}
+
+export class HandsetDto extends LabelDto {
+  @DialNumberField('Number')
+  dialNumber!: string;
+}
+
+export class DeviceDto {
+  @CodeField('Device id', deviceIdLength)
+  externalDeviceId!: string;
+
+  @IdField('Location')
+  locationId!: string;
+
+  @IdField('Resident', clearable)
+  residentId?: string | null;
+
+  @TextField('Out of service until', nameLength, clearable)
+  outOfServiceUntil?: string | null;
+
+  /** In place of `outOfServiceUntil`, counted from the server's clock. */
+  @WholeNumberField('Hours out of service', [0, outOfServiceHours], optional)
+  outOfServiceHours?: number;
+}
+
+export class TypeMappingDto {
+  @CodeField('Type as sent', deviceIdLength)
+  sentType!: string;
+
+  @ChoiceField('Treat as', MAPPED_TYPES)
+  mappedTo!: MappedType;
+}
+
+const MOST_RECORDS = 1_000_000;
+
+/** There is no search here, since it would put residents' names in URLs. */
+export class PageDto {
+  @WholeNumberField('limit', [1, MOST_RECORDS], optional)
+  limit?: number;
+
+  @WholeNumberField('offset', [0, MOST_RECORDS], optional)
+  offset?: number;
+}

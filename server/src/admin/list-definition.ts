@@ -1,0 +1,63 @@
+import type { AdminListName, AdminRecords } from '@caregiver-alerts/contract';
+import type { Type } from '@nestjs/common';
+import type { Selectable, Updateable } from 'kysely';
+import type { Queries, Schema } from '../database/schema';
+import type { Roster } from '../roster/roster';
+
+export type ListTable =
+  Exclude<AdminListName, 'feed-keys' | 'type-mappings'> | 'feedKeys' | 'typeMappings';
+
+export type AdminRecord = AdminRecords[AdminListName];
+
+/** One community, at one moment. */
+export interface Scope {
+  db: Queries;
+  roster: Roster;
+  now: number;
+}
+
+/** A record that is being created or changed. Deleting one in use is a change to `archived`. */
+export interface Edit<Input> extends Scope {
+  id: string;
+  isNew: boolean;
+  input: Partial<Input> & { archived?: boolean };
+}
+
+export interface Prepared<Row> {
+  columns: Row;
+  /** Joins this one answer, and is stored nowhere. */
+  shownOnce?: object;
+}
+
+/** All that makes one admin list differ from the others. */
+export interface ListDefinition<Row = object, Input = object, Columns = object> {
+  name: AdminListName;
+  table: ListTable;
+  /** One record, in a sentence. */
+  noun: string;
+  dto: Type<Input>;
+  orderBy: string[];
+  /** The table that each id field, or list of ids, points into. */
+  references?: Record<string, ListTable>;
+  unique?: { field: string; column: string; label: string; acrossCommunities?: boolean };
+  /** Whether deleting it must archive it. A list without this has no archive. */
+  isInUse?(id: string, scope: Scope): boolean | Promise<boolean>;
+  /** Refuses the edit, or gives the columns to store. Those left undefined stay as they are. */
+  prepare(edit: Edit<Input>): Prepared<Columns> | Promise<Prepared<Columns>>;
+  toRecord(row: Row, scope: Scope): AdminRecord;
+  /** What a caregiver sees of a current record. Without this, the list is for managers. */
+  forCaregivers?(record: AdminRecord): AdminRecord;
+}
+
+/** Checks a definition against its table and its DTO. */
+export const defineList = <Table extends ListTable, Input extends object>(
+  definition: { table: Table } & ListDefinition<
+    Selectable<Schema[Table]>,
+    Input,
+    Updateable<Schema[Table]>
+  >,
+): ListDefinition => definition as ListDefinition;
+
+export const withArchivedFlag = <Row extends { archived: number }>(
+  row: Row,
+): Omit<Row, 'archived'> & { archived: boolean } => ({ ...row, archived: row.archived === 1 });

@@ -1,0 +1,79 @@
+import type { Usage } from '@caregiver-alerts/contract';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Param,
+  Patch,
+  Post,
+  Query,
+  type Type,
+} from '@nestjs/common';
+import { ApiOperation, ApiSchema, ApiTags, IntersectionType, PartialType } from '@nestjs/swagger';
+import { OpenTo, SignedInCaller, type Caller } from '../auth/access';
+import { FlagField } from '../common/fields';
+import { AdminLists } from './admin-lists.service';
+import { PageDto } from './dto/records.dto';
+import type { AdminRecord, ListDefinition } from './list-definition';
+
+class ArchivedDto {
+  @FlagField('archived')
+  archived!: boolean;
+}
+
+/** The five routes of one admin list. */
+export const controllerFor = (list: ListDefinition): Type => {
+  const title = list.table.replace(/^./, first => first.toUpperCase());
+  const editable = list.isInUse ? IntersectionType(list.dto, ArchivedDto) : list.dto;
+
+  @ApiSchema({ name: `${title}Create` })
+  class CreateDto extends list.dto {}
+
+  @ApiSchema({ name: `${title}Update` })
+  class UpdateDto extends PartialType(editable, { skipNullProperties: false }) {}
+
+  @Controller(list.name)
+  @ApiTags(title)
+  @OpenTo('managers')
+  class ListController {
+    constructor(private readonly lists: AdminLists) {}
+
+    @Get()
+    @OpenTo(list.forCaregivers ? 'staff' : 'managers')
+    @ApiOperation({ summary: `Every ${list.noun}. A manager also gets archived ones, last` })
+    list(@SignedInCaller() caller: Caller, @Query() page: PageDto): Promise<AdminRecord[]> {
+      return this.lists.list(list, caller, page);
+    }
+
+    @Post()
+    @ApiOperation({ summary: `Add a ${list.noun}` })
+    create(@SignedInCaller() caller: Caller, @Body() input: CreateDto): Promise<AdminRecord> {
+      return this.lists.create(list, caller, input);
+    }
+
+    @Get(':id')
+    @ApiOperation({ summary: `One ${list.noun}, with inUse: whether deleting would archive it` })
+    show(@SignedInCaller() caller: Caller, @Param('id') id: string): Promise<AdminRecord & Usage> {
+      return this.lists.show(list, caller, id);
+    }
+
+    @Patch(':id')
+    @ApiOperation({ summary: `Change some fields of a ${list.noun}` })
+    update(
+      @SignedInCaller() caller: Caller,
+      @Param('id') id: string,
+      @Body() input: UpdateDto,
+    ): Promise<AdminRecord> {
+      return this.lists.update(list, caller, id, input);
+    }
+
+    @Delete(':id')
+    @ApiOperation({ summary: `Remove a ${list.noun}, or archive one that is in use` })
+    remove(@SignedInCaller() caller: Caller, @Param('id') id: string): Promise<AdminRecord> {
+      return this.lists.remove(list, caller, id);
+    }
+  }
+  // OpenAPI's operation ids come from the class's name.
+  return Object.defineProperty(ListController, 'name', { value: `${title}Controller` });
+};

@@ -1,0 +1,45 @@
+import { toFlag } from '../../database/schema';
+import { HandsetDto, LocationDto, ResidentDto } from '../dto/records.dto';
+import { defineList, withArchivedFlag } from '../list-definition';
+import { usedByAlertsOr } from '../list-queries';
+
+export const residents = defineList({
+  name: 'residents',
+  table: 'residents',
+  noun: 'resident',
+  dto: ResidentDto,
+  orderBy: ['lastName', 'firstName'],
+  references: { groupId: 'groups', handsetId: 'handsets' },
+  isInUse: usedByAlertsOr('devices.residentId'),
+  prepare: ({ input: { careNoteFlag, archived, ...fields } }) => ({
+    columns: {
+      ...fields,
+      careNoteFlag: careNoteFlag === undefined ? undefined : toFlag(careNoteFlag),
+    },
+  }),
+  toRecord: row => ({ ...withArchivedFlag(row), careNoteFlag: row.careNoteFlag === 1 }),
+});
+
+export const locations = defineList({
+  name: 'locations',
+  table: 'locations',
+  noun: 'location',
+  dto: LocationDto,
+  orderBy: ['label'],
+  references: { groupId: 'groups' },
+  isInUse: usedByAlertsOr('devices.locationId'),
+  prepare: ({ input: { label, kind, groupId } }) => ({ columns: { label, kind, groupId } }),
+  toRecord: row => withArchivedFlag(row),
+});
+
+export const handsets = defineList({
+  name: 'handsets',
+  table: 'handsets',
+  noun: 'handset',
+  dto: HandsetDto,
+  orderBy: ['label'],
+  isInUse: usedByAlertsOr('residents.handsetId'),
+  prepare: ({ input: { label, dialNumber } }) => ({ columns: { label, dialNumber } }),
+  toRecord: row => withArchivedFlag(row),
+  forCaregivers: handset => handset,
+});

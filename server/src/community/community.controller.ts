@@ -1,0 +1,43 @@
+import type { Community } from '@caregiver-alerts/contract';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { AuditLog } from '../audit/audit-log';
+import { OpenTo, SignedInCaller, type Caller } from '../auth/access';
+import { CommunityChanges } from '../engine/community-changes.service';
+import { CommunityUpdateDto } from './dto/community.dto';
+
+@Controller('community')
+@OpenTo('managers')
+export class CommunityController {
+  constructor(
+    private readonly changes: CommunityChanges,
+    private readonly audit: AuditLog,
+  ) {}
+
+  @Get()
+  @ApiOperation({ summary: "The community's settings" })
+  show(@SignedInCaller() { roster }: Caller): Community {
+    return roster.community;
+  }
+
+  @Patch()
+  @ApiOperation({ summary: 'Change some settings. They apply to open alerts too' })
+  update(
+    @SignedInCaller() { user }: Caller,
+    @Body() settings: CommunityUpdateDto,
+  ): Promise<Community> {
+    const { id: actorId, communityId } = user;
+    return this.changes.apply(communityId, async trx => {
+      const detail = Object.keys(settings).join(', ');
+      await this.audit.record(trx, { communityId, actorId, action: 'community.update', detail });
+      const { revision, presenceRevision, ...community } = await trx
+        .updateTable('communities')
+        // With the id, an empty body is still a valid statement.
+        .set({ ...settings, id: communityId })
+        .where('id', '=', communityId)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      return community;
+    });
+  }
+}
