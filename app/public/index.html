@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen is as hidden as before but keeps its layout, so that going back is quick. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid #0ea5e9;
         outline-offset: -2px;

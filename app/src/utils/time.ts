@@ -34,8 +34,8 @@ export const formatWhen = (at: IsoTime | number, timezone: string, nowMs: number
     ? formatClock(at, timezone)
     : formatDayAndClock(at, timezone);
 
-/** The instant of an ISO 8601 time, or null for any other text. */
+/** The instant of a time as the server writes it, or null for any other text. */
 export const parseIsoTime = (text: string): number | null => {
-  const time = moment(text, moment.ISO_8601, true);
+  const time = moment(text, 'YYYY-MM-DDTHH:mm:ss.SSSZ', true);
   return time.isValid() ? time.valueOf() : null;
 };

@@ -70,9 +70,9 @@ export const AlertList = ({
         data={lines}
         keyExtractor={keyOf}
         renderItem={drawLine}
-        initialNumToRender={10}
+        initialNumToRender={8}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={contentContainerStyle}
       />
       <TapShield ref={shield} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/alerts/DeliveryBanners';
 import { AppText, EmptyState, Loading, Screen } from '../../components/common';
@@ -20,6 +20,8 @@ const AlertDetail = ({ alertId }: { alertId: string }): ReactElement => {
   const offline = useConnection() === 'offline';
   const { alerts, pending } = useAlerts();
   const { alert, history, error } = useAlertHistory(alertId);
+  // The summary and Take answer the tap; the rest follows a frame later.
+  const settled = useDeferredValue(true, false);
   const unavailable = offline ? 'It will load when the connection is back.' : error;
 
   if (!alert) {
@@ -49,13 +51,13 @@ const AlertDetail = ({ alertId }: { alertId: string }): ReactElement => {
         <View style={column}>
           <AlertSummary fold={fold} />
           {isDesk && mainActions}
-          <OtherActions alert={alert} history={history} />
-          <AlertFacts fold={fold} />
+          {settled && <OtherActions alert={alert} history={history} />}
+          {settled && <AlertFacts fold={fold} />}
         </View>
         <View style={column}>
           {history && <NotifiedPeople people={history.notified} />}
           {history && <Timeline events={history.events} />}
-          {!history && !unavailable && <Loading />}
+          {settled && !history && !unavailable && <Loading />}
           {!history && !!unavailable && (
             <AppText variant="small" color="muted" centered>
               The timeline needs the server. {unavailable}
