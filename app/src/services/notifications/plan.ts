@@ -4,6 +4,7 @@ import {
   reminderIntervalSec,
   type User,
 } from '@caregiver-alerts/contract';
+import { placeOf } from '../../utils/place';
 import type { CutOff } from '../session/state';
 import type { Connection, PendingKind } from '../types';
 import { placeOf } from '../../utils/place';

@@ -1,0 +1,120 @@
+import { execFile } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { CHANNELS, STATUS_ICON } from '../src/services/notifications/native/content';
+import { ACTIVITY_LINK } from '../src/services/notifications/native/onDuty';
+import { TONES } from '../src/services/notifications/tones';
+
+const source = join(import.meta.dirname, '..');
+const modules = join(source, '../node_modules');
+const root = mkdtempSync(join(tmpdir(), 'caregiver-prebuild-'));
+const app = join(root, 'app');
+const read = path => readFileSync(join(app, path), 'utf8');
+const PRYING = /CAMERA|CONTACTS|LOCATION|SYSTEM_ALERT_WINDOW|EXTERNAL_STORAGE/;
+
+const permissionsIn = manifest =>
+  [...manifest.matchAll(/<uses-permission[^>]*name="android\.permission\.(\w+)"[^>]*>/g)].map(
+    ([tag, name]) => ({ name, removed: tag.includes('tools:node="remove"') }),
+  );
+
+beforeAll(async () => {
+  const copied = ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/services'];
+  for (const path of copied) cpSync(join(source, path), join(app, path), { recursive: true });
+  symlinkSync(modules, join(root, 'node_modules'), 'junction');
+  const template = join(modules, 'expo/template.tgz');
+  await promisify(execFile)(
+    process.execPath,
+    [join(modules, 'expo/bin/cli'), 'prebuild', '--no-install', '--template', template],
+    { cwd: app, env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+});
+afterAll(() => rmSync(root, { recursive: true, force: true }));
+
+describe('the generated Android project', () => {
+  const main = 'android/app/src/main';
+  const manifest = () => read(`${main}/AndroidManifest.xml`);
+  const asked = () => permissionsIn(manifest()).flatMap(p => (p.removed ? [] : p.name));
+
+  it('declares a service that may run for a whole shift', () => {
+    const [service] = manifest().match(/<service[^>]*RNBackgroundActionsTask.*?<\/service>/s);
+    expect(service).toContain('android:foregroundServiceType="specialUse"');
+    expect(service).toContain('PROPERTY_SPECIAL_USE_FGS_SUBTYPE');
+    expect(read(`${main}/res/drawable/${STATUS_ICON}.xml`)).toContain('<vector');
+    expect(manifest()).toContain(`android:scheme="${ACTIVITY_LINK.split(':')[0]}"`);
+  });
+
+  it('asks for what alarms and calls need', () => {
+    expect(asked()).toEqual(
+      expect.arrayContaining([
+        'FOREGROUND_SERVICE',
+        'FOREGROUND_SERVICE_SPECIAL_USE',
+        'POST_NOTIFICATIONS',
+        'SCHEDULE_EXACT_ALARM',
+        'WAKE_LOCK',
+        'RECORD_AUDIO',
+      ]),
+    );
+  });
+
+  it('asks for no camera, contacts, location or overlay, even once libraries are merged in', () => {
+    const names = Object.keys(JSON.parse(read('package.json')).dependencies);
+    const fromLibraries = names
+      .map(name => join(modules, name, 'android/src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .flatMap(path => permissionsIn(readFileSync(path, 'utf8')).map(({ name }) => name));
+    const removed = permissionsIn(manifest()).flatMap(p => (p.removed ? p.name : []));
+    const merged = [...asked(), ...fromLibraries].filter(name => !removed.includes(name));
+
+    expect(fromLibraries).toContain('USE_BIOMETRIC');
+    expect(merged.filter(name => PRYING.test(name))).toEqual([]);
+    expect(removed).toEqual(
+      expect.arrayContaining(['CAMERA', 'READ_CONTACTS', 'ACCESS_FINE_LOCATION']),
+    );
+  });
+
+  it('holds the sound of every channel', () => {
+    const sounds = Object.values(CHANNELS).flatMap(channel => channel['sound'] ?? []);
+    expect(sounds.sort()).toEqual([...TONES].sort());
+    for (const sound of sounds) expect(read(`${main}/res/raw/${sound}.wav`)).toMatch(/^RIFF/);
+  });
+
+  it('trusts an installed authority, refuses plain HTTP and is not backed up', () => {
+    expect(manifest()).toContain('android:networkSecurityConfig="@xml/network_security"');
+    expect(manifest()).toContain('android:allowBackup="false"');
+    expect(read(`${main}/res/xml/network_security.xml`)).toMatch(
+      /<base-config cleartextTrafficPermitted="false">.*src="user".*<\/base-config>/s,
+    );
+  });
+
+  it('points Gradle at the folder that holds Notifee’s core', () => {
+    const [, repositories] = read('android/gradle.properties').match(/extraMavenRepos=(.*)/);
+    expect(existsSync(join(JSON.parse(repositories)[0].url, 'app/notifee/core'))).toBe(true);
+  });
+});
+
+describe('the generated iOS project', () => {
+  const folder = 'ios/CaregiverAlerts';
+
+  it('may send time-sensitive notifications', () => {
+    expect(read(`${folder}/CaregiverAlerts.entitlements`)).toMatch(
+      /usernotifications\.time-sensitive<\/key>\s*<true\/>/,
+    );
+  });
+
+  it('asks only for the microphone, Face ID and the local network', () => {
+    const uses = [...read(`${folder}/Info.plist`).matchAll(/<key>NS(\w+)UsageDescription/g)];
+    expect(uses.map(([, name]) => name).sort()).toEqual(['FaceID', 'LocalNetwork', 'Microphone']);
+  });
+
+  it.each(TONES)('bundles %s.wav, audible and under 30 s', tone => {
+    expect(read(`${folder}.xcodeproj/project.pbxproj`)).toContain(`${tone}.wav in Resources`);
+    const wav = readFileSync(join(app, folder, `${tone}.wav`));
+    const samples = new Int16Array(Uint8Array.from(wav.subarray(44)).buffer);
+    const peak = samples.reduce((most, sample) => Math.max(most, sample)) / 32767;
+    expect(wav.readUInt32LE(40) / wav.readUInt32LE(28)).toBeLessThan(30);
+    expect(peak).toBeGreaterThan(['alarm', 'warning'].includes(tone) ? 0.9 : 0.2);
+  });
+});

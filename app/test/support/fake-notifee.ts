@@ -1,0 +1,119 @@
+import { AlarmType, EventType } from '@notifee/react-native';
+import validateChannel from '@notifee/react-native/src/validators/validateAndroidChannel';
+import validateAndroid from '@notifee/react-native/src/validators/validateAndroidNotification';
+import validateCategory from '@notifee/react-native/src/validators/validateIOSCategory';
+import validateIOS from '@notifee/react-native/src/validators/validateIOSNotification';
+import validateTrigger from '@notifee/react-native/src/validators/validateTrigger';
+
+/** The system's notification centre. What it is given must pass Notifee's own validators. */
+export class NotificationCentre {
+  channels = new Map();
+  categories = new Map();
+  displayed = new Map();
+  triggers = new Map();
+  /** Everything ever displayed. */
+  log = [];
+  badge = 0;
+  launchedBy = null;
+  private observer;
+
+  constructor(private os) {}
+
+  private validated(notification) {
+    if (this.os.name === 'ios') return { ...notification, ios: validateIOS(notification.ios) };
+    const android = validateAndroid(notification.android);
+    if (!this.channels.has(android.channelId)) throw new Error(`No channel ${android.channelId}`);
+    return { ...notification, android };
+  }
+
+  private display(notification) {
+    const { id, android, ios } = notification;
+    const { settings } = this.os;
+    if (!settings.notifications || settings.blockedChannel === (android?.channelId ?? 'none'))
+      return;
+    this.displayed.set(id, notification);
+    const channel = android && this.channels.get(android.channelId);
+    this.log.push({ ...notification, channel, at: this.os.now() });
+    const isHeld = ios && this.os.appState === 'active' && !ios.foregroundPresentationOptions.sound;
+    const sound = channel?.sound ?? ios?.sound;
+    if (sound && !isHeld && !settings.silentMode) this.os.sound(sound, 'notification', id);
+  }
+
+  nextTriggerAt() {
+    return Math.min(...[...this.triggers.values()].map(({ timestamp }) => timestamp));
+  }
+
+  fireDueTriggers() {
+    for (const [id, { notification, timestamp }] of this.triggers) {
+      if (timestamp > this.os.now()) continue;
+      this.triggers.delete(id);
+      this.display(notification);
+    }
+  }
+
+  /** Presses a notification, or the button with that id, which it must really have. */
+  press(id, button?) {
+    const notification = this.displayed.get(id);
+    const buttons = notification.android
+      ? notification.android.actions.map(action => action.pressAction.id)
+      : this.categories.get(notification.ios.categoryId)?.actions.map(action => action.id);
+    if (button && !buttons?.includes(button)) throw new Error(`No ${button} button`);
+    const type = button ? EventType.ACTION_PRESS : EventType.PRESS;
+    return this.observer({
+      type,
+      detail: { notification, pressAction: { id: button ?? 'default' } },
+    });
+  }
+
+  swipe(id) {
+    const notification = this.displayed.get(id);
+    this.displayed.delete(id);
+    return this.observer({ type: EventType.DISMISSED, detail: { notification } });
+  }
+
+  asModule() {
+    const { settings, opened } = this.os;
+    const readSettings = async () => ({
+      authorizationStatus: settings.notifications ? 1 : 0,
+      android: { alarm: settings.exactAlarms ? 1 : 0 },
+      ios: { sound: 1 },
+    });
+    const opens = page => async () => void opened.push(page);
+    return {
+      createChannels: async all =>
+        all.forEach(one => this.channels.set(one.id, validateChannel(one))),
+      setNotificationCategories: async all =>
+        all.forEach(one => this.categories.set(one.id, validateCategory(one))),
+      displayNotification: async notification => this.display(this.validated(notification)),
+      createTriggerNotification: async (notification, trigger) => {
+        // The validator reads the real clock.
+        validateTrigger({ ...trigger, timestamp: trigger.timestamp - this.os.now() + Date.now() });
+        const isExact = trigger.alarmManager?.type >= AlarmType.SET_EXACT;
+        if (isExact && !settings.exactAlarms) return;
+        this.triggers.set(notification.id, {
+          ...trigger,
+          notification: this.validated(notification),
+        });
+      },
+      cancelNotification: async id => {
+        this.displayed.delete(id);
+        this.triggers.delete(id);
+        this.os.stopSound(id);
+      },
+      getDisplayedNotifications: async () =>
+        [...this.displayed].map(([id, notification]) => ({ id, notification })),
+      getTriggerNotificationIds: async () => [...this.triggers.keys()],
+      getInitialNotification: async () => this.launchedBy,
+      getNotificationSettings: readSettings,
+      requestPermission: readSettings,
+      isChannelBlocked: async id => settings.blockedChannel === id,
+      isBatteryOptimizationEnabled: async () => settings.batteryOptimised,
+      setBadgeCount: async count => void (this.badge = count),
+      openNotificationSettings: opens('notifications'),
+      openBatteryOptimizationSettings: opens('battery'),
+      openAlarmPermissionSettings: opens('alarms'),
+      onBackgroundEvent: observer => void (this.observer = observer),
+      onForegroundEvent: () => () => undefined,
+    };
+  }
+}

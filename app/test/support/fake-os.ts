@@ -1,0 +1,180 @@
+import { SAMPLE_RATE, synthesise, TONES } from '../../src/services/notifications/tones';
+import { cipher } from './fake-cipher';
+import { NotificationCentre } from './fake-notifee';
+
+const LENGTH_MS = Object.fromEntries(
+  TONES.map(tone => [tone, (1000 * synthesise(tone).length) / SAMPLE_RATE]),
+);
+/** Timers this short only gather bursts, so they run without the clock being moved. */
+const BRIEF_MS = 100;
+
+/** A phone's operating system, which outlives the app. `modules` is what one run of the app sees. */
+export class FakeOs {
+  centre = new NotificationCentre(this);
+  keychain = new Map();
+  files = new Map();
+  /** Every sound that left the speaker. */
+  sounds = [];
+  /** Settings pages that the app opened. */
+  opened = [];
+  service = null;
+  serviceStarts = 0;
+  screenKeptOn = false;
+  appState = 'active';
+  frozen = false;
+  settings = {
+    notifications: true,
+    blockedChannel: null,
+    exactAlarms: true,
+    batteryOptimised: false,
+    silentMode: false,
+    volume: 1,
+    passcode: true,
+    acceptsFace: true,
+    playerWorks: true,
+    keychainFailures: 0,
+    diskFull: false,
+  };
+  private timers = new Set<{ at: number; brief: boolean; run: () => void }>();
+  private stateListeners = new Set<(state: string) => void>();
+  openLink;
+
+  constructor(
+    readonly name: 'android' | 'ios',
+    readonly now: () => number,
+  ) {}
+
+  sound(file, stream, source) {
+    const tone = file.replace(/^.*\/|\.wav$/g, '');
+    this.sounds.push({ tone, stream, source, at: this.now(), until: this.now() + LENGTH_MS[tone] });
+  }
+
+  stopSound(source) {
+    for (const sound of this.sounds) if (sound.source === source) sound.until = -Infinity;
+  }
+
+  get playing() {
+    return this.sounds.filter(({ until }) => until > this.now()).map(({ tone }) => tone);
+  }
+
+  setAppState(state) {
+    this.appState = state;
+    this.stateListeners.forEach(listener => listener(state));
+  }
+
+  /** On the phone's own clock. */
+  nextDueAt() {
+    const timers = this.frozen ? [] : [...this.timers].map(({ at }) => at);
+    return Math.min(this.centre.nextTriggerAt(), ...timers);
+  }
+
+  /** Returns whether any timer ran. */
+  runDue() {
+    this.centre.fireDueTriggers();
+    if (this.frozen) return false;
+    const due = [...this.timers].filter(({ at, brief }) => brief || at <= this.now());
+    for (const timer of due) if (this.timers.delete(timer)) timer.run();
+    return due.length > 0;
+  }
+
+  endProcess() {
+    this.timers.clear();
+    this.service = null;
+    this.frozen = false;
+    for (const sound of this.sounds) if (sound.stream !== 'notification') sound.until = -Infinity;
+  }
+
+  private soundClass() {
+    const { settings } = this;
+    const start = (file, stream, player) => this.sound(file, stream, player);
+    const stop = player => this.stopSound(player);
+    let category;
+    return class Sound {
+      static MAIN_BUNDLE = '';
+      static setCategory = value => void (category = value);
+      constructor(
+        private file,
+        _folder,
+        onLoad,
+      ) {
+        queueMicrotask(() => onLoad(settings.playerWorks ? null : { message: 'not found' }));
+      }
+      play = () => (start(this.file, category, this), this);
+      stop = () => (stop(this), this);
+      release = this.stop;
+    };
+  }
+
+  modules() {
+    const { settings } = this;
+    return {
+      os: this.name,
+      cipher,
+      notifee: this.centre.asModule(),
+      Sound: this.soundClass(),
+      clock: {
+        now: this.now,
+        after: (ms, run) => {
+          const timer = { at: this.now() + Math.ceil(ms), brief: ms <= BRIEF_MS, run };
+          this.timers.add(timer);
+          return () => void this.timers.delete(timer);
+        },
+      },
+      volume: {
+        getVolume: async () =>
+          this.name === 'ios' ? { volume: settings.volume } : { volume: 0, alarm: settings.volume },
+        setVolume: async level => void (settings.volume = level),
+      },
+      service: {
+        isRunning: () => this.service !== null,
+        start: async (_task, options) => void ((this.service = options), this.serviceStarts++),
+        updateNotification: async text => void Object.assign(this.service, text),
+        stop: async () => void (this.service = null),
+      },
+      keepAwake: {
+        activateKeepAwakeAsync: async () => void (this.screenKeptOn = true),
+        deactivateKeepAwake: async () => void (this.screenKeptOn = false),
+      },
+      authentication: {
+        SecurityLevel: { NONE: 0 },
+        getEnrolledLevelAsync: async () => (settings.passcode ? 1 : 0),
+        authenticateAsync: async () => ({ success: settings.passcode && settings.acceptsFace }),
+      },
+      secureStore: {
+        getItemAsync: async key => {
+          if (settings.keychainFailures-- > 0) throw new Error('The keychain is locked');
+          return this.keychain.get(key) ?? null;
+        },
+        setItemAsync: async (key, value) => void this.keychain.set(key, value),
+        deleteItemAsync: async key => void this.keychain.delete(key),
+      },
+      asyncStorage: {
+        getItem: async key => this.files.get(key) ?? null,
+        setItem: async (key, value) => {
+          if (settings.diskFull) throw new Error('The disk is full');
+          this.files.set(key, value);
+        },
+        removeItem: async key => void this.files.delete(key),
+      },
+      appState: Object.defineProperty(
+        {
+          addEventListener: (_, listener) => {
+            this.stateListeners.add(listener);
+            return { remove: () => this.stateListeners.delete(listener) };
+          },
+        },
+        'currentState',
+        { get: () => this.appState },
+      ),
+      linking: {
+        addEventListener: (_, listener) => {
+          this.openLink = url => listener({ url });
+          return { remove: () => undefined };
+        },
+        getInitialURL: async () => null,
+        openSettings: async () => void this.opened.push('app'),
+        sendIntent: async action => void this.opened.push(action),
+      },
+    };
+  }
+}

@@ -1,0 +1,3 @@
+// All that Notifee's validators import.
+export const Platform = { OS: 'android' };
+export const Image = {};

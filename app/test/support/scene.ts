@@ -1,0 +1,188 @@
+import { setImmediate as tick, setTimeout as pause } from 'node:timers/promises';
+import { onTestFinished } from 'vitest';
+import { SignInCodes } from '../../../server/src/auth/sign-in-codes';
+import { Database } from '../../../server/src/database/database';
+import { startFaultyLink } from '../../../server/test/support/faulty-link';
+import { startWing } from '../../../server/test/support/wing';
+import { createPhone } from '../../src/services/createPhone';
+import { createNativeDevice } from '../../src/services/platform/nativeDevice';
+import { FakeOs } from './fake-os';
+import { socketsTo } from './sockets';
+
+/** The app's real delivery code on a fake operating system, behind a link that can be broken. */
+class TestHandset {
+  app;
+  requests = [];
+  private inFlight = 0;
+  private running = false;
+
+  constructor(
+    readonly os: FakeOs,
+    readonly link,
+    readonly skew: number,
+  ) {}
+
+  launch() {
+    this.app = createPhone(createNativeDevice(this.os.modules()));
+    this.running = true;
+    const { api } = this.app;
+    const count = request => {
+      this.inFlight++;
+      this.requests.push(`${request.method} ${request.url}`);
+      return request;
+    };
+    api.interceptors.request.use(count, null, { synchronous: true });
+    api.interceptors.response.use(
+      response => (this.inFlight--, response),
+      error => (this.inFlight--, Promise.reject(error)),
+    );
+  }
+
+  kill() {
+    this.running = false;
+    this.app.stop();
+    this.os.endProcess();
+  }
+
+  /** As iOS does to an app in the background: no timers and no network. */
+  suspend() {
+    this.os.setAppState('background');
+    this.os.frozen = true;
+    this.link.swallow();
+  }
+
+  resume() {
+    this.os.frozen = false;
+    this.link.heal();
+    this.os.setAppState('active');
+  }
+
+  get sockets() {
+    return socketsTo(this.link.url);
+  }
+
+  /** Waits for what is on its way to the phone. Returns whether there may be more to do. */
+  async catchUp() {
+    const ran = this.os.runDue();
+    if (!this.running || this.link.isSwallowing()) return ran;
+    // The server answers any event, and its answer comes after all that it sent before.
+    const answers = this.sockets.map(socket =>
+      socket.connected
+        ? socket.emitWithAck('test:marker').then(
+            () => false,
+            () => true,
+          )
+        : true,
+    );
+    const isChanging = (await Promise.all(answers)).includes(true);
+    await tick();
+    return this.os.runDue() || ran || isChanging || this.inFlight > 0;
+  }
+
+  alert = id => this.app.alerts.get().byId.get(id);
+  connection = () => this.app.link.get().connection;
+  notices = () => this.app.notices.get().notices.map(({ text }) => text);
+  /** How many times a tone has left the speaker. */
+  heard = tone => this.os.sounds.filter(sound => sound.tone === tone).length;
+  /** The text of each notification that is showing. */
+  showing = () => [...this.os.centre.displayed.values()].map(n => `${n.title}: ${n.body}`);
+  /** Scheduled notifications, leaving out the dead-man notice. */
+  backups = () => [...this.os.centre.triggers.keys()].filter(id => !id.startsWith('not-receiving'));
+}
+
+/** The usual wing on the real server, with one clock that moves the server and every phone. */
+export const startScene = async (settings = {}, options = {}) => {
+  const wing = await startWing(settings, options);
+  const { home } = wing;
+  const handsets: TestHandset[] = [];
+  const write = work => home.app.get(Database).write(work);
+  let serverIsUp = true;
+
+  const settle = async () => {
+    for (let quiet = 0; quiet < 2;) {
+      await tick();
+      const isBusy = (await Promise.all(handsets.map(one => one.catchUp()))).includes(true);
+      quiet = isBusy ? 0 : quiet + 1;
+      if (isBusy) await pause(1);
+      // Receipts that have arrived are stored before this is.
+      else if (serverIsUp && quiet === 1) await write(async () => undefined);
+    }
+  };
+
+  const signIn = async (handset, person) => {
+    const issue = trx => new SignInCodes(trx, person.id, home.clock.now()).issue({ mailed: false });
+    await handset.app.session.verify(person.email, (await write(issue)).code);
+    await settle();
+  };
+
+  const scene = {
+    ...wing,
+    settle,
+    signIn,
+
+    /** A phone on which `person` has signed in and kept the duty that they already had. */
+    async phoneOf(person, { os: name = 'android', skew = 0, settings = {} } = {}) {
+      const os = new FakeOs(name, () => home.clock.now() + skew);
+      Object.assign(os.settings, settings);
+      const handset = new TestHandset(os, await startFaultyLink(home.url), skew);
+      handsets.push(handset);
+      handset.launch();
+      onTestFinished(() => handset.kill());
+      await settle();
+      await handset.app.session.setServerUrl(handset.link.url);
+      await signIn(handset, person);
+      const { dutyGroupIds, onCall } = handset.app.session.get().user;
+      await handset.app.session.setDuty({ groupIds: dutyGroupIds, onCall });
+      await settle();
+      return handset;
+    },
+
+    async press(fields = {}, resident = wing.edith) {
+      const id = await home.press(resident, fields);
+      await settle();
+      return id;
+    },
+
+    async restart(handset) {
+      handset.kill();
+      handset.launch();
+      await settle();
+    },
+
+    async advance(ms) {
+      const target = home.clock.now() + ms;
+      const nextDueAt = () => Math.min(...handsets.map(one => one.os.nextDueAt() - one.skew));
+      await settle();
+      while (home.clock.now() < target) {
+        // No further than a second, since what the server sends meanwhile sets new timers.
+        const stepTo = Math.min(target, nextDueAt(), home.clock.now() + 1000);
+        await home.advance(Math.max(0, stepTo - home.clock.now()));
+        await settle();
+      }
+    },
+
+    async stopServer() {
+      serverIsUp = false;
+      await home.stop();
+      await settle();
+    },
+
+    async startServer() {
+      await home.start();
+      serverIsUp = true;
+    },
+
+    /** Ends the phone's token on the server, as expiry would. */
+    async revoke(handset) {
+      const headers = { authorization: `Bearer ${handset.os.keychain.get('token')}` };
+      await home.request('POST', '/auth/sign-out', undefined, headers);
+      await settle();
+    },
+  };
+  return scene;
+};
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+/** Longer than any wait between tries to reconnect. */
+export const RECONNECT = 5 * SECOND;
