@@ -1,3 +1,3 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({ test: { projects: ['{server,app,e2e}/vitest.*config.ts'] } });
+export default defineConfig({ test: { projects: ['{server,app,e2e}/vitest.*config.{ts,mts}'] } });

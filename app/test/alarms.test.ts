@@ -13,8 +13,8 @@ describe('an untaken call', () => {
 
     expect(phone.os.sounds.map(({ tone, stream, at }) => [tone, stream, at - pressedAt])).toEqual([
       ['alarm', 'Alarm', 0],
-      ['alarm', 'Alarm', expect.closeTo(60_000, -3.4)],
-      ['alarm', 'Alarm', expect.closeTo(120_000, -3.4)],
+      ['alarm', 'Alarm', 60_000],
+      ['alarm', 'Alarm', 120_000],
     ]);
     expect(phone.os.centre.log).toHaveLength(3);
     for (const shown of phone.os.centre.log) {

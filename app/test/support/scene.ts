@@ -2,6 +2,7 @@ import { setImmediate as tick, setTimeout as pause } from 'node:timers/promises'
 import { onTestFinished } from 'vitest';
 import { SignInCodes } from '../../../server/src/auth/sign-in-codes';
 import { Database } from '../../../server/src/database/database';
+import { Realtime } from '../../../server/src/realtime/realtime.service';
 import { startFaultyLink } from '../../../server/test/support/faulty-link';
 import { startWing } from '../../../server/test/support/wing';
 import { createPhone } from '../../src/services/createPhone';
@@ -96,16 +97,25 @@ export const startScene = async (settings = {}, options = {}) => {
   const { home } = wing;
   const handsets: TestHandset[] = [];
   const write = work => home.app.get(Database).write(work);
-  let serverIsUp = true;
+  let receiptsInHand = 0;
+
+  const countReceipts = () => {
+    const { handlers } = home.app.get(Realtime);
+    const store = handlers.get('alert:receipt');
+    handlers.set('alert:receipt', (...receipt) => {
+      receiptsInHand++;
+      return store(...receipt).finally(() => receiptsInHand--);
+    });
+  };
+  countReceipts();
 
   const settle = async () => {
     for (let quiet = 0; quiet < 2;) {
       await tick();
-      const isBusy = (await Promise.all(handsets.map(one => one.catchUp()))).includes(true);
+      const busy = await Promise.all(handsets.map(one => one.catchUp()));
+      const isBusy = busy.includes(true) || receiptsInHand > 0;
       quiet = isBusy ? 0 : quiet + 1;
       if (isBusy) await pause(1);
-      // Receipts that have arrived are stored before this is.
-      else if (serverIsUp && quiet === 1) await write(async () => undefined);
     }
   };
 
@@ -162,14 +172,13 @@ export const startScene = async (settings = {}, options = {}) => {
     },
 
     async stopServer() {
-      serverIsUp = false;
       await home.stop();
       await settle();
     },
 
     async startServer() {
       await home.start();
-      serverIsUp = true;
+      countReceipts();
     },
 
     /** Ends the phone's token on the server, as expiry would. */

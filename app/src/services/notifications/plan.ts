@@ -7,7 +7,6 @@ import {
 import { placeOf } from '../../utils/place';
 import type { CutOff } from '../session/state';
 import type { Connection, PendingKind } from '../types';
-import { placeOf } from '../../utils/place';
 import type { DutyStatus, Push } from './push';
 
 /** A push and the moment it stands for. It is raised again only when that moment moves on. */

@@ -56,9 +56,8 @@ export const createReconciler = (parts: ReconcilerParts): Reconciler => {
   const isDue = (ring: Ring): boolean => {
     const last = raised.get(ring.push.id);
     if (last?.ring.push.kind !== ring.push.kind) return true;
-    // A maintenance alert that was released keeps its kind, and only gains its Take button.
-    if (last.ring.push.actions.length !== ring.push.actions.length) return true;
-    if (!last.heard && parts.canSound() && ring.push.kind !== 'notice') return true;
+    if (last.ring.push.body !== ring.push.body) return true;
+    if (!last.heard && parts.canSound()) return true;
     if (ring.at <= last.ring.at) return false;
     if (ring.standsInForMs || ring.at >= last.coversUntil) return true;
     raised.set(ring.push.id, { ...last, ring, coversUntil: 0 });
@@ -96,7 +95,8 @@ export const createReconciler = (parts: ReconcilerParts): Reconciler => {
   /** Clears what an earlier run of the app left behind. */
   const tidy = async (): Promise<void> => {
     const ids = await gateway.list();
-    await cancel(ids.filter(id => !raised.has(id) && !triggers.has(id)));
+    await cancel(ids.filter(id => !raised.has(id)));
+    triggers.forgetAll();
     tidied = true;
   };
 
@@ -108,6 +108,7 @@ export const createReconciler = (parts: ReconcilerParts): Reconciler => {
     const situation = parts.observe();
     if (!situation) return;
     const { now } = situation;
+    const clockOffset = now - clock.now();
     // The cache may be hours old, so its alerts wait for the first try at the server.
     const isWaiting = situation.user !== null && situation.connection === 'connecting';
     const plan = planFor(isWaiting ? { ...situation, alerts: [] } : situation);
@@ -129,8 +130,8 @@ export const createReconciler = (parts: ReconcilerParts): Reconciler => {
     receipts.offer(parts.canSound() ? calls.map(({ ring }) => ring.push.id) : []);
     if (all.some(({ failed }) => failed) && next - now > RETRY_MS) timer.set(RETRY_MS);
 
-    await triggers.replace(plan.upcoming, parts.observe()?.now ?? now);
     if (!tidied && !isWaiting) await tidy().catch(ignore);
+    await triggers.replace(plan.upcoming, clockOffset);
   });
   const timer = createTimer(clock, run);
 

@@ -9,9 +9,9 @@ export interface FiredRing extends Ring {
 export interface Triggers {
   /** The rings that the system has raised by itself since the last call. */
   collectFired(): FiredRing[];
-  /** Makes the system's schedule match `upcoming`. */
-  replace(upcoming: Ring[], now: number): Promise<unknown>;
-  has(id: string): boolean;
+  /** Makes the system's schedule match `upcoming`. The server's clock is `clockOffset` ahead. */
+  replace(upcoming: Ring[], clockOffset: number): Promise<unknown>;
+  forgetAll(): void;
 }
 
 // The dead-man notice keeps one id, so that moving it leaves no moment with none.
@@ -22,14 +22,14 @@ const triggerIdOf = ({ push, at }: Ring): string =>
 export const createTriggers = (gateway: PushGateway, clock: Clock): Triggers => {
   const scheduled = new Map<string, { ring: Ring; firesAt: number }>();
   return {
-    has: id => scheduled.has(id),
+    forgetAll: () => scheduled.clear(),
     collectFired: () =>
       [...scheduled].flatMap(([triggerId, { ring, firesAt }]) => {
         if (firesAt > clock.now()) return [];
         scheduled.delete(triggerId);
         return { ...ring, triggerId };
       }),
-    replace: (upcoming, now) => {
+    replace: (upcoming, clockOffset) => {
       const wanted = new Map(gateway.outlivesApp ? upcoming.map(r => [triggerIdOf(r), r]) : []);
       const work: Promise<unknown>[] = [];
       for (const id of scheduled.keys()) {
@@ -37,7 +37,7 @@ export const createTriggers = (gateway: PushGateway, clock: Clock): Triggers => 
       }
       for (const [id, ring] of wanted) {
         if (scheduled.get(id)?.ring.at === ring.at) continue;
-        const firesAt = clock.now() + (ring.at - now) + TRIGGER_LAG_MS;
+        const firesAt = ring.at - clockOffset + TRIGGER_LAG_MS;
         const note = (): unknown => scheduled.set(id, { ring, firesAt });
         work.push(gateway.schedule({ ...ring.push, id }, firesAt).then(note, ignore));
       }

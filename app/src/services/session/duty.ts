@@ -42,7 +42,7 @@ export const createDuty = ({ session, api, link, notices, now, replayQueue }: Du
       const { user, offDutyUnsent } = session.get();
       if (!user) return;
       if (request.groupIds.length || request.onCall) {
-        if (offDutyUnsent) await sendUnsent();
+        if (offDutyUnsent) await sendUnsent().catch(ignore);
         return put(request);
       }
       session.update({

@@ -41,8 +41,10 @@ export const createNativeGateway = (native: NativeModules): PushGateway => {
     show: async push => {
       const tone = TONE_OF[push.kind];
       const played = tone !== null && (await player.play(tone));
-      await notifee.displayNotification(toNotification(push, os, played));
-      return true;
+      return notifee.displayNotification(toNotification(push, os, played)).then(
+        () => true,
+        () => played,
+      );
     },
 
     schedule: async (push, timestamp) => {
