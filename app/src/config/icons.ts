@@ -2,6 +2,7 @@ import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/mat
 
 /** Every glyph that the app draws. The web build cuts the icon font down to this list. */
 export const ICON_NAMES = [
+  'access-point',
   'account',
   'account-check',
   'account-circle',
@@ -62,6 +63,7 @@ export const ICON_NAMES = [
   'send',
   'shield-account',
   'shield-check',
+  'swap-horizontal',
   'undo',
   'volume-high',
   'volume-off',

@@ -7,7 +7,14 @@ import { AlertDetailScreen } from '../screens/AlertDetail';
 import { CloseAlertScreen } from '../screens/CloseAlert';
 import { DutyScreen, FirstDutyScreen } from '../screens/Duty';
 import { SignInScreen } from '../screens/SignIn';
-import { useSessionStatus } from '../utils/sessionHooks';
+import { useIsManager, useSessionStatus } from '../utils/sessionHooks';
+import {
+  AdminExportsScreen,
+  AdminFeedScreen,
+  AdminListScreen,
+  AdminRecordScreen,
+  AdminSettingsScreen,
+} from './adminScreens';
 import { rootNavigation } from './container';
 import { HomeTabs } from './HomeTabs';
 import type { RootRoutes } from './routes';
@@ -22,6 +29,7 @@ const navigationTheme: Theme = {
 /** It has no `linking`: the server's routes have no prefix, so the web app keeps off URL paths. */
 export const AppNavigation = (): ReactElement => {
   const status = useSessionStatus();
+  const isManager = useIsManager();
   if (status === 'starting') return <Loading />;
   return (
     <NavigationContainer
@@ -38,6 +46,15 @@ export const AppNavigation = (): ReactElement => {
             <Root.Screen name="Duty" component={DutyScreen} />
             <Root.Screen name="AlertDetail" component={AlertDetailScreen} />
             <Root.Screen name="CloseAlert" component={CloseAlertScreen} />
+          </>
+        )}
+        {status === 'signedIn' && isManager && (
+          <>
+            <Root.Screen name="AdminList" component={AdminListScreen} />
+            <Root.Screen name="AdminRecord" component={AdminRecordScreen} />
+            <Root.Screen name="AdminSettings" component={AdminSettingsScreen} />
+            <Root.Screen name="AdminFeed" component={AdminFeedScreen} />
+            <Root.Screen name="AdminExports" component={AdminExportsScreen} />
           </>
         )}
       </Root.Navigator>

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useNotificationTaps } from '../contexts';
 import { ActivityScreen } from '../screens/Activity';
 import { MeScreen } from '../screens/Me';
+import { useIsManager } from '../utils/sessionHooks';
 import { useIsDesk } from '../utils/useIsDesk';
+import { AdminScreen } from './adminScreens';
 import { showActivity } from './container';
 import { FloatingTabBar, tabOptions } from './FloatingTabBar';
 import type { RootScreenProps, TabRoutes } from './routes';
@@ -12,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export const HomeTabs = ({ navigation }: RootScreenProps<'Tabs'>): ReactElement => {
   const isDesk = useIsDesk();
+  const isManager = useIsManager();
 
   useNotificationTaps(target => {
     if (target.kind === 'activity') showActivity();
@@ -28,6 +31,9 @@ export const HomeTabs = ({ navigation }: RootScreenProps<'Tabs'>): ReactElement 
         component={ActivityScreen}
         options={tabOptions('Activity', 'bell')}
       />
+      {isManager && (
+        <Tabs.Screen name="Admin" component={AdminScreen} options={tabOptions('Admin', 'cog')} />
+      )}
       <Tabs.Screen name="Me" component={MeScreen} options={tabOptions('Me', 'account-circle')} />
     </Tabs.Navigator>
   );

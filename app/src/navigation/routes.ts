@@ -1,8 +1,10 @@
+import type { AdminListName } from '@caregiver-alerts/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Activity: undefined;
+  Admin: undefined;
   Me: undefined;
 };
 
@@ -10,6 +12,12 @@ export type RootRoutes = {
   SignIn: undefined;
   FirstDuty: undefined;
   Duty: undefined;
+  AdminList: { list: AdminListName };
+  /** Without an `id`, it adds a record. */
+  AdminRecord: { list: AdminListName; id?: string; prefill?: Record<string, string> };
+  AdminSettings: { part: 'Escalation' | 'Community' };
+  AdminFeed: undefined;
+  AdminExports: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AlertDetail: { alertId: string };
   /** `alsoIds` are the other presses of a folded row, as it was shown. */

@@ -9,6 +9,9 @@ const ABOUT_RETRY_MS = 5000;
 export const useSessionStatus = (): SessionState['status'] =>
   useStorePart(usePhone().session, state => state.status);
 
+export const useIsManager = (): boolean =>
+  useStorePart(usePhone().session, state => state.user?.role === 'manager');
+
 /** The community's zone, in which every time is shown. */
 export const useTimezone = (): string =>
   useStorePart(usePhone().overview, state => state.overview?.community.timezone ?? 'UTC');

@@ -24,6 +24,10 @@ export const formatClock = (at: IsoTime | number, timezone: string): string =>
 export const formatExactClock = (at: IsoTime, timezone: string): string =>
   moment.tz(at, timezone).format('h:mm:ss A');
 
+/** "2027-01-06" in the community's zone. */
+export const formatDay = (at: number, timezone: string): string =>
+  moment.tz(at, timezone).format('YYYY-MM-DD');
+
 /** "Jan 6, 3:07 AM" in the community's zone. */
 export const formatDayAndClock = (at: IsoTime | number, timezone: string): string =>
   moment.tz(at, timezone).format('MMM D, h:mm A');

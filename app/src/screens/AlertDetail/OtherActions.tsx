@@ -1,5 +1,6 @@
 import type { Alert, AlertWithHistory } from '@caregiver-alerts/contract';
 import type { ReactElement } from 'react';
+import { RegisterDeviceButton } from '../Admin/RegisterDeviceButton';
 
 export interface AlertActionProps {
   alert: Alert;
@@ -8,7 +9,7 @@ export interface AlertActionProps {
 }
 
 /** Each renders one `Button`, or nothing where it does not apply to the alert. */
-const ACTIONS: ((props: AlertActionProps) => ReactElement | null)[] = [];
+const ACTIONS: ((props: AlertActionProps) => ReactElement | null)[] = [RegisterDeviceButton];
 
 export const OtherActions = (props: AlertActionProps): ReactElement => (
   <>

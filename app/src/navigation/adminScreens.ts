@@ -1,0 +1,10 @@
+import { lazyScreen } from './lazyScreen';
+
+const loadAdmin = () => import('../screens/Admin');
+
+export const AdminScreen = lazyScreen<object>(async () => (await loadAdmin()).AdminScreen);
+export const AdminListScreen = lazyScreen(async () => (await loadAdmin()).ListScreen);
+export const AdminRecordScreen = lazyScreen(async () => (await loadAdmin()).RecordScreen);
+export const AdminSettingsScreen = lazyScreen(async () => (await loadAdmin()).SettingsScreen);
+export const AdminFeedScreen = lazyScreen<object>(async () => (await loadAdmin()).FeedScreen);
+export const AdminExportsScreen = lazyScreen<object>(async () => (await loadAdmin()).ExportsScreen);

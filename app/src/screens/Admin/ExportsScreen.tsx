@@ -1,0 +1,59 @@
+import type { ExportName } from '@caregiver-alerts/contract';
+import { type ReactElement, useState } from 'react';
+import { AppText, Banner, Button, Screen } from '../../components/common';
+import { useApi, usePhone } from '../../contexts';
+import { useTimezone } from '../../utils/sessionHooks';
+import { formatDay } from '../../utils/time';
+import { choicesOf, type FieldSpec, VERBATIM } from './form/fields';
+import { FormFields } from './form/FormFields';
+import { useForm } from './form/useForm';
+import { saveCsv } from './saveCsv';
+
+const USUAL_RANGE_MS = 30 * 24 * 60 * 60 * 1000;
+const EXPORT_TIMEOUT_MS = 5 * 60 * 1000;
+
+const EXPORTS: Record<ExportName, string> = { alerts: 'Alert history', audit: 'Audit log' };
+
+const FIELDS: FieldSpec[] = [
+  { kind: 'choice', name: 'name', label: 'Records', options: choicesOf(EXPORTS) },
+  { kind: 'text', name: 'from', label: 'First day', hint: 'Year-month-day', input: VERBATIM },
+  { kind: 'text', name: 'to', label: 'Last day', hint: 'Year-month-day', input: VERBATIM },
+];
+
+export const ExportsScreen = (): ReactElement => {
+  const api = useApi();
+  const timezone = useTimezone();
+  const [openedAt] = useState(usePhone().now);
+  const form = useForm({
+    name: 'alerts',
+    from: formatDay(openedAt - USUAL_RANGE_MS, timezone),
+    to: formatDay(openedAt, timezone),
+  });
+
+  const download = async () => {
+    const { name, from, to } = form.values;
+    const { data } = await api.get<string>(`/exports/${name}`, {
+      params: { from, to },
+      timeout: EXPORT_TIMEOUT_MS,
+    });
+    const fileName = `${name}-${from}-to-${to}`.replace(/\W+/g, '-');
+    // Decoding drops the byte order mark, without which Excel garbles accents.
+    await saveCsv(`${fileName}.csv`, data.replace(/^\uFEFF?/, '\uFEFF'));
+  };
+
+  return (
+    <Screen title="Exports" back>
+      <FormFields fields={FIELDS} form={form} />
+      {!!form.problem && <Banner title={form.problem} />}
+      <Button
+        label="Export as CSV"
+        icon="download"
+        busy={form.busy}
+        onPress={() => form.submit(download)}
+      />
+      <AppText variant="small" color="muted" centered>
+        Alert history names residents, and the file is not encrypted. Each export is logged.
+      </AppText>
+    </Screen>
+  );
+};

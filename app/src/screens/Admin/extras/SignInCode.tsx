@@ -1,0 +1,38 @@
+import type { IssuedCode, User } from '@caregiver-alerts/contract';
+import type { ReactElement } from 'react';
+import { ListRow, RowGroup, useConfirm, useToast } from '../../../components/common';
+import { useApi } from '../../../contexts';
+import { useTimezone } from '../../../utils/sessionHooks';
+import { formatClock } from '../../../utils/time';
+import { useTask } from '../../../utils/useTask';
+import type { ExtrasProps } from '../lists/definition';
+
+export const SignInCode = ({ record: user }: ExtrasProps<User>): ReactElement | null => {
+  const api = useApi();
+  const toast = useToast();
+  const tell = useConfirm();
+  const timezone = useTimezone();
+  const issuing = useTask(message => toast(message, 'error'));
+
+  const issue = async () => {
+    const { data } = await api.post<IssuedCode>(`/users/${user.id}/code`);
+    await tell({
+      title: `Code ${data.code}`,
+      message: `Give it to ${user.displayName}, who signs in as ${user.email}. It works once, until ${formatClock(data.expiresAt, timezone)}.`,
+      confirmLabel: 'Done',
+      cancelLabel: null,
+    });
+  };
+
+  if (user.archived) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="key"
+        title="Issue a sign-in code"
+        subtitle="For when no e-mail arrives"
+        onPress={() => issuing.run(issue)}
+      />
+    </RowGroup>
+  );
+};

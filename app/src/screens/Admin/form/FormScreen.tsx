@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Banner, Button, Screen } from '../../../components/common';
+import { FetchState } from '../FetchState';
+import type { Fetched } from '../useFetched';
+import type { FieldSpec } from './fields';
+import { FormFields } from './FormFields';
+import type { Form } from './useForm';
+
+interface FormScreenProps {
+  title: string;
+  fetched: Fetched<object>;
+  fields: FieldSpec[];
+  form: Form;
+  save: () => Promise<void>;
+  /** Above the fields. */
+  notice?: ReactNode;
+  /** Under the fields. */
+  children?: ReactNode;
+}
+
+export const FormScreen = (props: FormScreenProps): ReactElement => {
+  const { title, fetched, fields, form, save, notice, children } = props;
+  const footer = (
+    <>
+      {!!form.problem && <Banner title={form.problem} />}
+      <Button label="Save" busy={form.busy} onPress={() => form.submit(save)} />
+    </>
+  );
+  return (
+    <Screen title={title} back footer={fetched.data && footer}>
+      <FetchState {...fetched} />
+      {fetched.data && (
+        <>
+          {notice}
+          <FormFields fields={fields} form={form} />
+          {children}
+        </>
+      )}
+    </Screen>
+  );
+};

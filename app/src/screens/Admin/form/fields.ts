@@ -1,0 +1,34 @@
+import type { AdminListName } from '@caregiver-alerts/contract';
+import type { TextInputProps } from 'react-native';
+import type { Choice } from '../../../components/common';
+
+export type FieldValue = string | number | boolean | string[] | null;
+export type FormValues = Record<string, FieldValue | undefined>;
+
+interface Labelled<Name> {
+  name: Name;
+  label: string;
+  hint?: string;
+}
+
+/** Ids from another list. */
+export interface RecordFieldSpec<Name = string> extends Labelled<Name> {
+  /** In a `sequence`, the order of choosing is kept. */
+  kind: 'one' | 'many' | 'sequence';
+  from: AdminListName;
+  /** The words for choosing none, where that is allowed. */
+  none?: string;
+}
+
+/** How a field looks. Its rules are the server's, whose refusal is shown beside it. */
+export type FieldSpec<Name = string> =
+  | (Labelled<Name> & { kind: 'text'; input?: TextInputProps })
+  | (Labelled<Name> & { kind: 'choice'; options: Choice[] })
+  | (Labelled<Name> & { kind: 'flag' })
+  | RecordFieldSpec<Name>;
+
+export const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+export const PROPER_NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
+
+export const choicesOf = (labels: Record<string, string>): Choice[] =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));

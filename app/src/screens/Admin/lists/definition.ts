@@ -1,0 +1,45 @@
+import type { AdminListName, AdminRecords, IsoTime } from '@caregiver-alerts/contract';
+import type { ReactElement } from 'react';
+import type { IconName } from '../../../config/icons';
+import type { Tone } from '../../../config/theme';
+import type { FieldSpec } from '../form/fields';
+
+export type AdminRecord = AdminRecords[AdminListName];
+
+export interface RowContext {
+  /** The name of a record in one of the `related` lists. */
+  nameOf: (id: string | null) => string | undefined;
+  when: (at: IsoTime) => string;
+}
+
+export interface ExtrasProps<Item> {
+  record: Item;
+  reload: () => void;
+}
+
+/** All that makes one list, and its form, differ from the others. */
+export interface ListDefinition<Item = AdminRecord, FieldName = string> {
+  title: string;
+  /** One record, in a sentence. */
+  noun: string;
+  icon: IconName;
+  tone: Tone;
+  /** What the list is for, in one line. */
+  purpose: string;
+  fields: FieldSpec<FieldName>[];
+  /** What a new record starts as. */
+  defaults?: Partial<Item>;
+  nameOf(record: Item): string;
+  /** The lists that `detailsOf` takes names from. */
+  related?: AdminListName[];
+  /** A row's second line. Parts that are not text are left out. */
+  detailsOf?(record: Item, context: RowContext): (string | false | null | undefined)[];
+  /** What archiving one does. */
+  whenArchived?: string;
+  /** It is revoked for good, where others are archived and can be restored. */
+  revocable?: boolean;
+  /** Further actions, under a stored record's form. */
+  Extras?(props: ExtrasProps<Item>): ReactElement | null;
+}
+
+export type ListOf<Item> = ListDefinition<Item, keyof Item & string>;
