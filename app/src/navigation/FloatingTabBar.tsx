@@ -71,7 +71,7 @@ export const FloatingTabBar = ({
 };
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.card, borderRadius: radii.bar, ...shadows.floating },
+  bar: { zIndex: 1, backgroundColor: colors.card, borderRadius: radii.bar, ...shadows.floating },
   pill: { flexDirection: 'row', marginHorizontal: spacing.md, paddingHorizontal: spacing.xs },
   rail: {
     width: 104,

@@ -1,13 +1,24 @@
 import type { AlertState } from '@caregiver-alerts/contract';
 import { type ReactElement, useCallback, useMemo, useRef } from 'react';
-import { FlatList, type FlatListProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  type ScaledSize,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { Fold } from '../../utils/foldAlerts';
 import { listContentStyle } from '../common';
-import { AlertRow } from './AlertRow';
+import { AlertRow, type RowFit } from './AlertRow';
 import { SectionHead } from './SectionHead';
 import { TapShield, type TapShieldHandle } from './TapShield';
 
-const COMPACT_BELOW = 360;
+const fitFor = ({ width, fontScale }: ScaledSize): RowFit => {
+  const room = width / fontScale;
+  if (room < 300) return 'stacked';
+  return room < 360 ? 'compact' : 'roomy';
+};
 
 type Line = Fold | { state: AlertState; count: number };
 
@@ -37,7 +48,7 @@ export const AlertList = ({
   contentContainerStyle = listContentStyle,
   ...list
 }: AlertListProps): ReactElement => {
-  const compact = useWindowDimensions().width < COMPACT_BELOW;
+  const fit = fitFor(useWindowDimensions());
   const shield = useRef<TapShieldHandle>(null);
   const raiseShield = useCallback(() => shield.current?.raise(), []);
 
@@ -57,9 +68,9 @@ export const AlertList = ({
       'state' in item ? (
         <SectionHead {...item} />
       ) : (
-        <AlertRow fold={item} concealed={concealed} compact={compact} onTakePressed={raiseShield} />
+        <AlertRow fold={item} concealed={concealed} fit={fit} onTakePressed={raiseShield} />
       ),
-    [concealed, compact, raiseShield],
+    [concealed, fit, raiseShield],
   );
 
   return (

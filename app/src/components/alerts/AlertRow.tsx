@@ -10,18 +10,21 @@ import { useAge } from '../../utils/useAge';
 import { AppText, Button, IconDisc, Touchable } from '../common';
 import { STATE_LOOKS, TYPE_ICONS } from './alertLooks';
 import { AlertStatus } from './AlertStatus';
-import { AlertTags } from './AlertTags';
+import { AlertTags, PressCount } from './AlertTags';
 import { TakeButton } from './TakeButton';
 
 /** A longer place is set smaller, so that it wraps between its words. */
 const SHORT_PLACE = 10;
+const STRIPE = 5;
+
+/** As room for text runs out the disc shrinks, and then the action moves under the words. */
+export type RowFit = 'roomy' | 'compact' | 'stacked';
 
 interface AlertRowProps {
   fold: Fold;
   /** For the lock screen: room and type only, and no way into the rest of the app. */
   concealed?: boolean;
-  /** Too narrow for the full-size disc. */
-  compact?: boolean;
+  fit: RowFit;
   onTakePressed: () => void;
 }
 
@@ -39,7 +42,7 @@ const TypeAndAge = ({ alert }: { alert: Alert }): ReactElement => {
   );
 };
 
-const Row = ({ fold, concealed, compact, onTakePressed }: AlertRowProps): ReactElement => {
+const Row = ({ fold, concealed, fit, onTakePressed }: AlertRowProps): ReactElement => {
   const [alert] = fold;
   const pending = usePendingSync(alert.id);
   const isMine = useUser().id === alert.ownerId;
@@ -47,22 +50,27 @@ const Row = ({ fold, concealed, compact, onTakePressed }: AlertRowProps): ReactE
   const place = placeOf(alert);
   const closed = alert.state === 'closed';
   const aside = [spotOf(alert), alert.detail].filter(Boolean).join(' · ');
+  const stacked = fit === 'stacked';
   const Body = concealed ? View : Touchable;
   const open = () => rootNavigation.navigate('AlertDetail', { alertId: alert.id });
 
   return (
-    <View testID={`alert-row-${alert.id}`} style={styles.row}>
+    <View testID={`alert-row-${alert.id}`} style={[styles.row, !stacked && styles.sideBySide]}>
       <View style={[styles.stripe, { backgroundColor: stripe }]} />
-      <Body style={styles.body} {...(!concealed && { onPress: open })}>
-        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={compact ? 32 : 44} />
+      <Body style={[styles.body, !stacked && styles.fill]} {...(!concealed && { onPress: open })}>
+        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={fit === 'roomy' ? 44 : 32} />
         <View style={styles.words}>
-          <AppText
-            variant={closed || place.length > SHORT_PLACE ? 'heading' : 'room'}
-            color={closed ? 'muted' : 'text'}
-            numberOfLines={3}
-          >
-            {place}
-          </AppText>
+          <View style={styles.wrapping}>
+            <AppText
+              style={styles.shrinks}
+              variant={closed || place.length > SHORT_PLACE ? 'heading' : 'room'}
+              color={closed ? 'muted' : 'text'}
+              numberOfLines={3}
+            >
+              {place}
+            </AppText>
+            <PressCount fold={fold} />
+          </View>
           {!concealed && !!alert.residentName && (
             <AppText color={closed ? 'muted' : 'text'} numberOfLines={2}>
               {alert.residentName}
@@ -73,7 +81,7 @@ const Row = ({ fold, concealed, compact, onTakePressed }: AlertRowProps): ReactE
               {aside}
             </AppText>
           )}
-          <View style={styles.facts}>
+          <View style={styles.wrapping}>
             <TypeAndAge alert={alert} />
             <AlertTags fold={fold} pending={pending} />
           </View>
@@ -86,12 +94,12 @@ const Row = ({ fold, concealed, compact, onTakePressed }: AlertRowProps): ReactE
         </View>
       </Body>
       {alert.state === 'untaken' && (
-        <View style={styles.action}>
+        <View style={stacked ? styles.actionBelow : styles.action}>
           <TakeButton fold={fold} pill onPressed={onTakePressed} />
         </View>
       )}
       {alert.state === 'taken' && isMine && !pending && !concealed && (
-        <View style={styles.action}>
+        <View style={stacked ? styles.actionBelow : styles.action}>
           <Button
             label="Close"
             accessibleName={`Close ${place}`}
@@ -115,7 +123,7 @@ export const AlertRow = memo(
   Row,
   (before, after) =>
     before.concealed === after.concealed &&
-    before.compact === after.compact &&
+    before.fit === after.fit &&
     before.onTakePressed === after.onTakePressed &&
     before.fold.length === after.fold.length &&
     before.fold.every((alert, index) => alert === after.fold[index]),
@@ -123,30 +131,31 @@ export const AlertRow = memo(
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
+    paddingLeft: STRIPE,
     marginBottom: 10,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.card,
     ...shadows.card,
   },
-  stripe: { width: 5 },
+  sideBySide: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: STRIPE },
   body: {
-    flex: 1,
     flexDirection: 'row',
     gap: 10,
     paddingVertical: spacing.md,
     paddingHorizontal: 10,
   },
-  words: { flex: 1, gap: 1 },
-  facts: {
+  words: { flex: 1, gap: 2 },
+  wrapping: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
-    rowGap: spacing.xs,
-    marginTop: 2,
+    rowGap: 2,
   },
   shrinks: { flexShrink: 1 },
   action: { justifyContent: 'center', paddingRight: 10 },
+  actionBelow: { paddingHorizontal: 10, paddingBottom: 10 },
 });

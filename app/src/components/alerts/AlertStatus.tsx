@@ -16,8 +16,8 @@ export const AlertStatus = ({ alert, concealed }: AlertStatusProps): ReactElemen
   const isMine = useUser().id === alert.ownerId;
   if (alert.state === 'closed') {
     return (
-      <AppText variant="small" color="muted" numberOfLines={2}>
-        Closed {elapsed} ago · {alert.reasonLabel}
+      <AppText variant="small" color="muted" numberOfLines={3}>
+        {`Closed ${elapsed} ago\n${alert.reasonLabel}`}
       </AppText>
     );
   }

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,

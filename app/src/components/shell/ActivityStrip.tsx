@@ -1,10 +1,18 @@
+import type { AlertState } from '@caregiver-alerts/contract';
 import { type ReactElement, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../config/theme';
-import { useAlertCounts, useConnection, useReadiness, useUser } from '../../contexts';
+import { useConnection, usePhone, useReadiness, useStorePart, useUser } from '../../contexts';
 import { showActivity } from '../../navigation/container';
 import { AppText, Icon, Touchable } from '../common';
+
+/** Follows Activity's filter, so that a manager watching All is not told "0 untaken". */
+const useListedCount = (state: AlertState) =>
+  useStorePart(
+    usePhone().alerts,
+    ({ alerts }) => alerts.filter(alert => alert.state === state).length,
+  );
 
 /** Whether a new call would be heard here, in a word or two. */
 const useHearing = () => {
@@ -21,7 +29,8 @@ const useHearing = () => {
 /** The notification area: on every signed-in screen, and red while a call is untaken. */
 export const ActivityStrip = (): ReactElement => {
   const { top, left, right } = useSafeAreaInsets();
-  const { untaken, taken } = useAlertCounts();
+  const untaken = useListedCount('untaken');
+  const taken = useListedCount('taken');
   const hearing = useHearing();
   const counts = `${untaken} untaken · ${taken} in progress`;
 
@@ -49,11 +58,17 @@ export const ActivityStrip = (): ReactElement => {
         style={styles.strip}
       >
         <Icon name={untaken > 0 ? 'bell-ring' : 'bell'} size={18} color={colors.onFill} />
-        <AppText aria-live="polite" variant="label" color="onFill" style={styles.counts}>
+        <AppText
+          aria-live="polite"
+          variant="label"
+          color="onFill"
+          maxFontSizeMultiplier={1.5}
+          style={styles.counts}
+        >
           {counts}
         </AppText>
         <Icon name={hearing.icon} size={16} color={colors.onFill} />
-        <AppText variant="caption" color="onFill">
+        <AppText variant="caption" color="onFill" maxFontSizeMultiplier={1.5}>
           {hearing.word}
         </AppText>
       </Touchable>

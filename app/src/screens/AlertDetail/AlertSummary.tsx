@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATE_LOOKS, TYPE_ICONS } from '../../components/alerts/alertLooks';
 import { AlertStatus } from '../../components/alerts/AlertStatus';
-import { AlertTags } from '../../components/alerts/AlertTags';
+import { AlertTags, PressCount } from '../../components/alerts/AlertTags';
 import { AppText, Card, IconDisc, Tag } from '../../components/common';
 import { spacing, tones } from '../../config/theme';
 import { usePendingSync } from '../../contexts';
@@ -48,6 +48,7 @@ export const AlertSummary = ({ fold, brief }: AlertSummaryProps): ReactElement =
           {!brief && alert.careNoteFlag && (
             <Tag label="Has care notes" icon="note-alert" tone="navy" />
           )}
+          <PressCount fold={fold} />
           <AlertTags fold={fold} pending={pending} />
         </View>
       </View>

@@ -1,4 +1,3 @@
-import { isInMyGroups } from '@caregiver-alerts/contract';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +5,7 @@ import { AlertList } from '../../components/alerts/AlertList';
 import { CannotSoundBanner, OfflineBanner } from '../../components/alerts/DeliveryBanners';
 import { AppText, Button, EmptyState, IconDisc } from '../../components/common';
 import { sizes, spacing } from '../../config/theme';
-import { useAlerts, useLock, useUser } from '../../contexts';
+import { useAlerts, useLock } from '../../contexts';
 import { foldAlerts } from '../../utils/foldAlerts';
 
 const OPEN_STATES = ['untaken', 'taken'] as const;
@@ -16,15 +15,7 @@ export const LockScreen = (): ReactElement => {
   const { bottom } = useSafeAreaInsets();
   const { authenticates, unlock } = useLock();
   const { alerts, pending } = useAlerts();
-  const user = useUser();
-  const sections = useMemo(
-    () =>
-      foldAlerts(
-        alerts.filter(alert => isInMyGroups(alert, user)),
-        pending,
-      ),
-    [alerts, pending, user],
-  );
+  const sections = useMemo(() => foldAlerts(alerts, pending), [alerts, pending]);
 
   useEffect(() => Keyboard.dismiss(), []);
 
