@@ -5,6 +5,7 @@ export default defineProject({
     name: 'server',
     include: ['test/**/*.test.ts'],
     exclude: ['**/*.postgres.test.ts'],
+    globalSetup: ['test/support/build-server.ts'],
     env: { LOG_LEVEL: 'silent' },
     testTimeout: 60_000,
     hookTimeout: 60_000,

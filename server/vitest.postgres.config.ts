@@ -13,6 +13,8 @@ export default defineProject({
     name: 'postgres',
     include: isInstalled ? ['test/**/*.test.ts'] : [],
     exclude: ['**/*.{sqlite,pure}.test.ts'],
-    globalSetup: isInstalled ? ['test/support/postgres-setup.ts'] : [],
+    globalSetup: isInstalled
+      ? ['test/support/build-server.ts', 'test/support/postgres-setup.ts']
+      : [],
   },
 });

@@ -3,6 +3,8 @@ import { program } from 'commander';
 import { SetupError } from '../common/setup-error';
 import { codeCommand } from './code.command';
 import { demoCommand } from './demo.command';
+import { backupCommand } from './backup.command';
+import { restoreCommand } from './restore.command';
 import { serveCommand } from './serve.command';
 import { setupCommand } from './setup.command';
 
@@ -12,6 +14,8 @@ program
   .addCommand(demoCommand)
   .addCommand(setupCommand)
   .addCommand(serveCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(codeCommand);
 
 try {

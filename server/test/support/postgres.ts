@@ -46,11 +46,15 @@ export const startPostgres = async () => {
   };
 };
 
+export const queryPostgres = async (databaseUrl, text) => {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  return (await client.query(text).finally(() => client.end())).rows;
+};
+
 /** Returns the address of a new, empty database. */
 export const createDatabase = async serverUrl => {
   const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(`${serverUrl}/postgres`);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await queryPostgres(`${serverUrl}/postgres`, `create database ${name}`);
   return `${serverUrl}/${name}`;
 };
