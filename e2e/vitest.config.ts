@@ -4,7 +4,7 @@ export default defineProject({
   test: {
     name: 'e2e',
     include: ['**/*.test.ts'],
-    globalSetup: ['support/build-web.ts'],
+    globalSetup: ['support/install-chromium.ts', 'support/build-web.ts'],
     env: { LOG_LEVEL: 'silent' },
     testTimeout: 120_000,
     hookTimeout: 60_000,

@@ -9,6 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { SetupError } from '../common/setup-error';
+import { applyKey } from '../database/sqlite';
 
 /**
  * Every backup is one encrypted SQLite file, whose cipher also authenticates each page. It is either
@@ -23,7 +24,7 @@ export const FORMAT_TABLE = 'kysely_migration';
 
 export const openKeyed = (file: string, key: string, options?: Sqlite.Options): Sqlite.Database => {
   const sqlite = new Sqlite(file, { fileMustExist: true, ...options });
-  sqlite.key(Buffer.from(key));
+  applyKey(sqlite, key);
   return sqlite;
 };
 

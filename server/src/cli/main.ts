@@ -1,9 +1,9 @@
 import 'reflect-metadata';
 import { program } from 'commander';
 import { SetupError } from '../common/setup-error';
+import { backupCommand } from './backup.command';
 import { codeCommand } from './code.command';
 import { demoCommand } from './demo.command';
-import { backupCommand } from './backup.command';
 import { restoreCommand } from './restore.command';
 import { serveCommand } from './serve.command';
 import { setupCommand } from './setup.command';

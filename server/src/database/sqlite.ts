@@ -30,13 +30,17 @@ export const databaseKeyOf = ({ databaseKey, keyFile, dataDir }: StorageConfig):
   return key;
 };
 
+export const applyKey = (sqlite: Sqlite.Database, key: string): void => {
+  // AEGIS-256 authenticates each page like the default ChaCha20, and commits twice as fast.
+  sqlite.pragma("cipher = 'aegis'");
+  sqlite.key(Buffer.from(key));
+};
+
 export const openSqliteFile = (file: string, key: string): Sqlite.Database => {
   // Waiting for another process's lock stops this whole server, so the wait is short.
   const sqlite = new Sqlite(file, { timeout: 500 });
   try {
-    // AEGIS-256 authenticates each page like the default ChaCha20, and commits twice as fast.
-    sqlite.pragma("cipher = 'aegis'");
-    sqlite.key(Buffer.from(key));
+    applyKey(sqlite, key);
     sqlite.pragma('journal_mode = WAL');
   } catch (error) {
     sqlite.close();

@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { postCall, spawnWing, startBurst } from '../support/server-process';
 
-const KILLS = 20;
+// PostgreSQL's files are not the killed process's, so fewer kills show as much.
+const KILLS = inject('postgresUrl') ? 5 : 20;
 
 test(
   `SIGKILL in mid-burst, ${KILLS} times, loses no acknowledged alert and doubles none`,

@@ -40,12 +40,12 @@ test('a Take has one winner, and both servers tell their phones once', async () 
 test('an event over 8 KB crosses, and so do signing out and being archived', async () => {
   const { home, second, manager, ana, ben, edith } = await spawnPair();
   const [anas, bens] = [await connectPhone(second, ana), await connectPhone(second, ben)];
-  const alertId = await home.press(edith);
+  // JSON spends six bytes on each of these.
+  const bulky = length => `a${'\u0007'.repeat(length - 2)}z`;
+  const alertId = await home.press(edith, { eventId: bulky(200), type: bulky(120) });
   await ana.take(alertId);
 
-  // JSON spends six bytes on each of these.
-  const notes = '\u0007'.repeat(998);
-  await ana.close(alertId, { notes: `a${notes}z` });
+  await ana.close(alertId, { notes: bulky(1000) });
   const closed = await bens.hears('alert:closed', alertId);
   expect(Buffer.byteLength(JSON.stringify(closed))).toBeGreaterThan(8192);
 
