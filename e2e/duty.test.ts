@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { startTestServer } from '../server/test/support/test-server';
 import {
+  FOR_BROWSERS,
   button,
   enterCode,
   goOnDuty,
@@ -78,4 +80,39 @@ test('a group is told on Activity that one of its devices is out of service', as
     outOfServiceUntil: home.clock.now() + 3_600_000,
   });
   await seeText(page, /Room 204: out of service until \d+:\d\d [AP]M/);
+});
+
+test('feed trouble stays as a banner for a manager after its alert is closed', async () => {
+  const { home, manager } = await startWebWing();
+  const page = await signIn(home.url, manager);
+  await home.feed.post('/feed/alerts', { type: 'pendant' });
+  await seeText(page, 'System trouble');
+  const [{ id }] = (await manager.get('/alerts')).body;
+  await manager.take(id);
+  await manager.close(id);
+
+  await seeText(page, 'No active alerts.');
+  const [trouble] = (await manager.get('/me/overview')).body.standingTroubles;
+  await seeText(page.getByRole('alert'), trouble);
+});
+
+test('Sign-in says when the server has not been set up', async () => {
+  const server = await startTestServer({ ...FOR_BROWSERS, mode: 'serve' });
+  const page = await openPhone(server.url);
+  await seeText(page, 'This server is not set up yet');
+});
+
+test('someone signed out from elsewhere is told why, and no open question is left', async () => {
+  const { home, ana, ben, manager } = await startWebWing();
+  const page = await signIn(home.url, ana);
+  await ben.setDuty([]);
+  await openTab(page, 'Me');
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').waitFor();
+
+  await manager.delete(`/users/${ana.id}`);
+
+  await page.getByLabel('Work e-mail').waitFor();
+  await seeText(page.getByRole('alert'), /signed out/i);
+  expect(await page.getByRole('dialog').count()).toBe(0);
 });

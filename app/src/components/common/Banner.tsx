@@ -31,16 +31,18 @@ export const Banner = ({
   const frame = [styles.banner, { backgroundColor: filled ? ink : tint }];
   const content = (
     <>
-      <Icon name={icon} size={22} color={accent} />
-      <View style={styles.words}>
-        <AppText variant="label" color={textColor}>
-          {title}
-        </AppText>
-        {!!detail && (
-          <AppText variant="small" color={textColor}>
-            {detail}
+      <View style={styles.message}>
+        <Icon name={icon} size={22} color={accent} />
+        <View style={styles.words}>
+          <AppText variant="label" color={textColor}>
+            {title}
           </AppText>
-        )}
+          {!!detail && (
+            <AppText variant="small" color={textColor}>
+              {detail}
+            </AppText>
+          )}
+        </View>
       </View>
       {action && (
         <AppText variant="label" style={[styles.action, { color: accent, borderColor: accent }]}>
@@ -77,7 +79,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   // Where the words would be squeezed, the action drops to a line of its own.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 194,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  words: { flex: 1 },
   action: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

@@ -21,7 +21,8 @@ export const AppFrame = ({ children }: { children: ReactNode }): ReactElement =>
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <StatusBar style={signedIn ? 'light' : 'dark'} />
       <ToastProvider>
-        <ConfirmProvider hidden={locked}>
+        {/* The key drops an open question at sign-out, since it may name a resident. */}
+        <ConfirmProvider key={String(status === 'signedOut')} hidden={locked}>
           {signedIn ? <ActivityStrip /> : <View style={{ height: top }} />}
           <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
             {/* Hidden, not unmounted, so that a half-typed note outlives the lock. */}

@@ -25,14 +25,20 @@ export const AlertSummary = ({ fold, brief }: AlertSummaryProps): ReactElement =
   const pending = usePendingSync(alert.id);
   const age = useAge(alert.createdAt);
   const { word, icon, tone } = STATE_LOOKS[alert.state];
+  const { ink, tint } = tones[tone];
   const place = placeOf(alert);
   return (
     <Card flush testID="alert-summary">
-      <View style={[styles.band, { backgroundColor: tones[tone].tint }]}>
-        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={36} filled />
-        <AppText variant="strong" style={[styles.type, { color: tones[tone].ink }]}>
-          {ALERT_TYPE_LABELS[alert.type]} · {age}
-        </AppText>
+      <View style={[styles.band, { backgroundColor: tint }]}>
+        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={40} filled />
+        <View style={styles.type}>
+          <AppText variant="strong" style={{ color: ink }}>
+            {ALERT_TYPE_LABELS[alert.type]}
+          </AppText>
+          <AppText variant="small" style={{ color: ink }}>
+            {age} ago
+          </AppText>
+        </View>
         <Tag label={word} icon={icon} tone={tone} filled />
       </View>
       <View style={styles.body}>
@@ -59,12 +65,13 @@ export const AlertSummary = ({ fold, brief }: AlertSummaryProps): ReactElement =
 const styles = StyleSheet.create({
   band: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  type: { flex: 1 },
+  type: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
   body: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.md },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 2 },
 });
