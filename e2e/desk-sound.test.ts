@@ -64,7 +64,7 @@ it('after a reload confirms nothing until sound is enabled, and then sounds at o
   await alertRow(page, id).waitFor();
   expect([(await heardOn(page)).starts, (await ana.alert(id)).receivedUserIds]).toEqual([0, []]);
 
-  await button(page, 'Enable sound').click();
+  await button(page, /Enable sound/).click();
   await expect.poll(async () => (await ana.alert(id)).receivedUserIds).toEqual([ana.id]);
   expect((await heardOn(page)).starts).toBe(1);
 });

@@ -84,12 +84,28 @@ describe('a tap', () => {
     await scene.settle();
     expect(await scene.ana.alert(id)).toMatchObject({ state: 'taken', ownerName: 'Ana' });
     expect([phone.os.playing, phone.backups(), phone.showing()]).toEqual([[], [], []]);
+  });
+});
 
-    // Android may have refused that start of the service, so it is started again once in view.
-    const starts = phone.os.serviceStarts;
-    phone.os.setAppState('active');
+describe('Android’s on-duty service', () => {
+  it('is asked for again after a refusal that nobody reported', async () => {
+    const scene = await startScene();
+    const phone = await scene.phoneOf(scene.ana, { settings: { refusesService: true } });
+    await scene.advance(20 * SECOND);
+    expect(phone.os.service).toBeNull();
+    phone.os.settings.refusesService = false;
+    await scene.advance(20 * SECOND);
+    expect([phone.os.service.taskTitle, phone.os.serviceStarts]).toEqual(['On duty', 1]);
+  });
+
+  it('is stopped only once it has started', async () => {
+    const scene = await startScene();
+    const phone = await scene.phoneOf(scene.ana, { settings: { slowService: true } });
+    await phone.app.session.setDuty({ groupIds: [] });
     await scene.settle();
-    expect(phone.os.serviceStarts).toBe(starts + 1);
+    phone.os.finishServiceStart();
+    await scene.settle();
+    expect(phone.os).toMatchObject({ serviceStarts: 1, service: null, crashed: false });
   });
 });
 

@@ -6,6 +6,8 @@ import { MINUTE, SECOND, startScene } from './support/scene';
 
 const PHONES = 20;
 const STEPS = 120;
+// About 15 s on an idle machine, and several times that on a busy one.
+vi.setConfig({ testTimeout: 300_000 });
 
 /** Loses, repeats and reorders the server's events. Returns a way to stop. */
 const garbleEvents = (scene, roll) => {

@@ -19,6 +19,9 @@ export class FakeOs {
   opened = [];
   service = null;
   serviceStarts = 0;
+  /** Android kills an app that stops its service before it has come to the foreground. */
+  crashed = false;
+  private startTask = null;
   screenKeptOn = false;
   appState = 'active';
   frozen = false;
@@ -34,6 +37,8 @@ export class FakeOs {
     playerWorks: true,
     keychainFailures: 0,
     diskFull: false,
+    refusesService: false,
+    slowService: false,
   };
   private timers = new Set<{ at: number; brief: boolean; run: () => void }>();
   private stateListeners = new Set<(state: string) => void>();
@@ -77,7 +82,14 @@ export class FakeOs {
     return due.length > 0;
   }
 
+  finishServiceStart() {
+    const task = this.startTask;
+    this.startTask = null;
+    void task?.();
+  }
+
   endProcess() {
+    this.startTask = null;
     this.timers.clear();
     this.service = null;
     this.frozen = false;
@@ -126,10 +138,18 @@ export class FakeOs {
         setVolume: async level => void (settings.volume = level),
       },
       service: {
-        isRunning: () => this.service !== null,
-        start: async (_task, options) => void ((this.service = options), this.serviceStarts++),
+        start: async (task, options) => {
+          if (settings.refusesService) return;
+          this.serviceStarts++;
+          this.service = options;
+          this.startTask = task;
+          if (!settings.slowService) setImmediate(() => this.finishServiceStart());
+        },
         updateNotification: async text => void Object.assign(this.service, text),
-        stop: async () => void (this.service = null),
+        stop: async () => {
+          this.crashed ||= this.startTask !== null;
+          this.service = null;
+        },
       },
       keepAwake: {
         activateKeepAwakeAsync: async () => void (this.screenKeptOn = true),

@@ -59,8 +59,8 @@ export interface PushGateway {
   silence(tone: Tone): void;
   /** The ids of everything showing or scheduled, by this run of the app or an earlier one. */
   list(): Promise<string[]>;
-  /** Keeps the app listening and shows the counts. Null is off duty. */
-  setDuty(status: DutyStatus | null): Promise<void>;
+  /** Keeps the app listening and shows the counts. Null is off duty. False means ask again. */
+  setDuty(status: DutyStatus | null): Promise<boolean>;
   /** False where `schedule` can do nothing. */
   outlivesApp: boolean;
 }

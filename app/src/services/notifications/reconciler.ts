@@ -89,7 +89,7 @@ export const createReconciler = (parts: ReconcilerParts): Reconciler => {
   const setDuty = async (status: DutyStatus | null): Promise<void> => {
     if (sameJson(status, duty)) return;
     duty = status;
-    await gateway.setDuty(status).catch(() => (duty = undefined));
+    if (!(await gateway.setDuty(status).catch(() => false))) duty = undefined;
   };
 
   /** Clears what an earlier run of the app left behind. */

@@ -46,10 +46,12 @@ export const createBrowserGateway = (speaker: Speaker): PushGateway => {
       return played;
     },
     setDuty: async status => {
-      if (!status) return wakeLock?.release();
+      if (!status) await wakeLock?.release();
       // The browser drops the lock whenever the tab is hidden, and offers none over plain HTTP.
-      if (document.hidden || wakeLock?.released === false || !('wakeLock' in navigator)) return;
-      wakeLock = await navigator.wakeLock.request('screen').catch(() => undefined);
+      else if (!document.hidden && wakeLock?.released !== false && 'wakeLock' in navigator) {
+        wakeLock = await navigator.wakeLock.request('screen').catch(() => undefined);
+      }
+      return true;
     },
   };
 };
