@@ -1,0 +1,83 @@
+import { copyFileSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { Database } from '../../src/database/database';
+import { sqliteFileIn } from '../../src/database/sqlite';
+import { httpAs } from '../support/http';
+import { queryPostgres } from '../support/postgres';
+import { runCommand } from '../support/server-process';
+import { emptyStorage } from '../support/storage';
+import { startTestServer } from '../support/test-server';
+import { FIXTURE_KEY, storeFormat } from './store-format';
+
+const stored = join(import.meta.dirname, 'stored');
+
+// STORE_FORMAT=2 npx vitest run stored-formats
+const { STORE_FORMAT } = process.env;
+if (STORE_FORMAT)
+  test(`stores format ${STORE_FORMAT}`, () => storeFormat(join(stored, STORE_FORMAT)));
+
+const load = async folder => {
+  const storage = await emptyStorage();
+  const read = name => readFileSync(join(folder, name), 'utf8');
+  if (storage.databaseUrl) {
+    await queryPostgres(storage.databaseUrl, read('postgres.sql'));
+  } else {
+    mkdirSync(storage.dataDir);
+    copyFileSync(join(folder, 'sqlite.db'), sqliteFileIn(storage.dataDir));
+  }
+  return { storage, ...JSON.parse(read(storage.databaseUrl ? 'postgres.json' : 'sqlite.json')) };
+};
+
+test.each(readdirSync(stored))(
+  'a database of format %s opens whole, and its open alert still reminds',
+  async format => {
+    const { storage, storedAt, answers, feedKey, caregiverToken, openCall } = await load(
+      join(stored, format),
+    );
+    const server = await startTestServer({
+      ...storage,
+      databaseKey: FIXTURE_KEY,
+      startAt: storedAt,
+    });
+    const as = token => httpAs(() => server.url, token);
+
+    for (const { token, path, body } of answers)
+      expect(await as(token).get(path), path).toMatchObject({ status: 200, body });
+    const { alertId, ...post } = openCall;
+    expect(await as(feedKey).post('/feed/alerts', post)).toMatchObject({
+      status: 200,
+      body: { alertId },
+    });
+
+    const phone = await server.connect('Ana', caregiverToken);
+    await server.advance(60_000);
+    const reminders = (await phone.collect()).filter(({ event }) => event === 'alert:reminder');
+    expect(reminders).toMatchObject([{ payload: { id: alertId, state: 'untaken' } }]);
+
+    // A column that a migration was edited to add would be missing here, and not in a new database.
+    const columnsOf = async ({ app }) =>
+      (await app.get(Database).read.introspection.getTables()).map(({ name, columns }) => [
+        name,
+        columns.map(column => `${column.name} ${column.dataType}`),
+      ]);
+    expect(await columnsOf(server)).toEqual(await columnsOf(await startTestServer()));
+  },
+);
+
+test('a database from a newer release is refused, with what to do', async () => {
+  const server = await startTestServer();
+  await server.app
+    .get(Database)
+    .write(trx =>
+      sql`insert into kysely_migration values ('999-future', '2099-01-01')`.execute(trx),
+    );
+  await server.stop();
+
+  expect(await runCommand(server.config, ['serve', '--port', '0'])).toEqual({
+    status: 1,
+    output:
+      'The database could not be opened. It was written by a newer release of caregiver-alerts. Install that release or a later one.\n',
+  });
+});
