@@ -185,3 +185,21 @@ test('names and notes that look like HTML stay text', async () => {
   await seeText(page, "Closed by <b>José</b> O'Brien");
   expect(await page.locator('#root').locator('img[src=x], script, b, i').count()).toBe(0);
 });
+
+test('the strip leads from any screen to the top of Activity, where the new call is', async () => {
+  const { home, east, edith, ana } = await startWebWing();
+  const page = await signIn(home.url, ana);
+  const handled = [];
+  for (let room = 1; room <= 10; room++) {
+    handled.push(await home.press(await home.addResident(east, { room: String(room) })));
+    await ana.take(handled.at(-1));
+  }
+  await seeText(page, '0 untaken · 10 in progress');
+  await openAlert(page, handled.at(-1));
+  const id = await home.press(edith);
+  await seeText(page, '1 untaken');
+
+  await page.getByTestId('activity-strip').click();
+
+  await expect.poll(async () => (await alertRow(page, id).boundingBox()).y).toBeGreaterThan(100);
+});

@@ -1,10 +1,15 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { createSignal } from '../services/store';
 import type { RootRoutes } from './routes';
 
 /** For navigating from outside a screen: the activity strip, a tapped notification. */
 export const rootNavigation = createNavigationContainerRef<RootRoutes>();
 
+/** Tells the lists to return to their top, where the untaken calls are. */
+export const activityWanted = createSignal();
+
 export const showActivity = (): void => {
+  activityWanted.send();
   if (rootNavigation.isReady())
     rootNavigation.navigate('Tabs', { screen: 'Activity' }, { pop: true });
 };

@@ -1,5 +1,5 @@
 import type { AlertState } from '@caregiver-alerts/contract';
-import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -8,6 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { activityWanted } from '../../navigation/container';
 import type { Fold } from '../../utils/foldAlerts';
 import { listContentStyle } from '../common';
 import { AlertRow, type RowFit } from './AlertRow';
@@ -52,6 +53,13 @@ export const AlertList = ({
   const shield = useRef<TapShieldHandle>(null);
   const raiseShield = useCallback(() => shield.current?.raise(), []);
 
+  const scroller = useRef<FlatList<Line>>(null);
+  useEffect(
+    () =>
+      activityWanted.listen(() => scroller.current?.scrollToOffset({ offset: 0, animated: false })),
+    [],
+  );
+
   const lines = useMemo(
     () =>
       states.flatMap((state): Line[] => {
@@ -77,6 +85,7 @@ export const AlertList = ({
     <View style={styles.fill}>
       <FlatList
         {...list}
+        ref={scroller}
         tabIndex={0}
         data={lines}
         keyExtractor={keyOf}
