@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Loading } from '../components/common';
 import { colors } from '../config/theme';
 import { AlertDetailScreen } from '../screens/AlertDetail';
+import { CallScreen } from '../screens/Call';
 import { CloseAlertScreen } from '../screens/CloseAlert';
 import { DutyScreen, FirstDutyScreen } from '../screens/Duty';
 import { SignInScreen } from '../screens/SignIn';
@@ -17,9 +18,14 @@ import {
 } from './adminScreens';
 import { rootNavigation } from './container';
 import { HomeTabs } from './HomeTabs';
+import { lazyScreen } from './lazyScreen';
 import type { RootRoutes } from './routes';
 
 const Root = createNativeStackNavigator<RootRoutes>();
+
+const ConversationScreen = lazyScreen(
+  async () => (await import('../screens/Conversation')).ConversationScreen,
+);
 
 const navigationTheme: Theme = {
   ...DefaultTheme,
@@ -46,6 +52,8 @@ export const AppNavigation = (): ReactElement => {
             <Root.Screen name="Duty" component={DutyScreen} />
             <Root.Screen name="AlertDetail" component={AlertDetailScreen} />
             <Root.Screen name="CloseAlert" component={CloseAlertScreen} />
+            <Root.Screen name="Conversation" component={ConversationScreen} />
+            <Root.Screen name="Call" component={CallScreen} />
           </>
         )}
         {status === 'signedIn' && isManager && (

@@ -1,8 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useNotificationTaps } from '../contexts';
+import { useUnreadCount } from '../contexts/MessagesContext';
 import { ActivityScreen } from '../screens/Activity';
+import { AddressBookScreen } from '../screens/AddressBook';
+import { useShowCalls } from '../screens/Call';
 import { MeScreen } from '../screens/Me';
+import { MessagesScreen } from '../screens/Messages';
 import { useIsManager } from '../utils/sessionHooks';
 import { useIsDesk } from '../utils/useIsDesk';
 import { AdminScreen } from './adminScreens';
@@ -14,11 +18,16 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export const HomeTabs = ({ navigation }: RootScreenProps<'Tabs'>): ReactElement => {
   const isDesk = useIsDesk();
+  const unreadCount = useUnreadCount();
+  useShowCalls();
   const isManager = useIsManager();
 
   useNotificationTaps(target => {
     if (target.kind === 'activity') showActivity();
     if (target.kind === 'alert') navigation.navigate('AlertDetail', { alertId: target.alertId });
+    if (target.kind === 'call') navigation.navigate('Call');
+    if (target.kind === 'conversation')
+      navigation.navigate('Conversation', { conversationId: target.conversationId });
   });
 
   return (
@@ -30,6 +39,16 @@ export const HomeTabs = ({ navigation }: RootScreenProps<'Tabs'>): ReactElement 
         name="Activity"
         component={ActivityScreen}
         options={tabOptions('Activity', 'bell')}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={tabOptions('Messages', 'message-text', unreadCount)}
+      />
+      <Tabs.Screen
+        name="AddressBook"
+        component={AddressBookScreen}
+        options={tabOptions('Address Book', 'book-account')}
       />
       {isManager && (
         <Tabs.Screen name="Admin" component={AdminScreen} options={tabOptions('Admin', 'cog')} />

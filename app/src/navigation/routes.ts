@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Activity: undefined;
+  Messages: undefined;
+  AddressBook: undefined;
   Admin: undefined;
   Me: undefined;
 };
@@ -22,6 +24,8 @@ export type RootRoutes = {
   AlertDetail: { alertId: string };
   /** `alsoIds` are the other presses of a folded row, as it was shown. */
   CloseAlert: { alertId: string; alsoIds: string[] };
+  Conversation: { conversationId: string };
+  Call: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -38,6 +38,12 @@ export const formatWhen = (at: IsoTime | number, timezone: string, nowMs: number
     ? formatClock(at, timezone)
     : formatDayAndClock(at, timezone);
 
+/** For a narrow place: the clock for a time on the community's today, or else only "Jan 6". */
+export const formatClockOrDay = (at: IsoTime, timezone: string, nowMs: number): string => {
+  const time = moment.tz(at, timezone);
+  return time.isSame(nowMs, 'day') ? formatClock(at, timezone) : time.format('MMM D');
+};
+
 /** The instant of a time as the server writes it, or null for any other text. */
 export const parseIsoTime = (text: string): number | null => {
   const time = moment(text, 'YYYY-MM-DDTHH:mm:ss.SSSZ', true);

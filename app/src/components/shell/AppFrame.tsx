@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../config/theme';
 import { useLock } from '../../contexts';
+import { CallAway, CallOverLock } from '../../screens/Call/CallFrame';
 import { LockScreen } from '../../screens/Lock';
 import { useSessionStatus } from '../../utils/sessionHooks';
 import { ConfirmProvider, ToastProvider } from '../common';
@@ -27,10 +28,15 @@ export const AppFrame = ({ children }: { children: ReactNode }): ReactElement =>
           <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
             {/* Hidden, not unmounted, so that a half-typed note outlives the lock. */}
             <View style={locked ? styles.hidden : styles.fill}>
+              <CallAway />
               <NoticeStack />
               <CrashGuard>{children}</CrashGuard>
             </View>
-            {locked && <LockScreen />}
+            {locked && (
+              <CallOverLock>
+                <LockScreen />
+              </CallOverLock>
+            )}
           </View>
         </ConfirmProvider>
       </ToastProvider>

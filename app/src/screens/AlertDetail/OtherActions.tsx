@@ -1,5 +1,6 @@
 import type { Alert, AlertWithHistory } from '@caregiver-alerts/contract';
 import type { ReactElement } from 'react';
+import { CallHandset, MessageOwner } from '../../components/talk/AlertActions';
 import { RegisterDeviceButton } from '../Admin/RegisterDeviceButton';
 
 export interface AlertActionProps {
@@ -9,7 +10,11 @@ export interface AlertActionProps {
 }
 
 /** Each renders one `Button`, or nothing where it does not apply to the alert. */
-const ACTIONS: ((props: AlertActionProps) => ReactElement | null)[] = [RegisterDeviceButton];
+const ACTIONS: ((props: AlertActionProps) => ReactElement | null)[] = [
+  CallHandset,
+  MessageOwner,
+  RegisterDeviceButton,
+];
 
 export const OtherActions = (props: AlertActionProps): ReactElement => (
   <>

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useUser } from '../../contexts';
+import type { AlertActionProps } from '../../screens/AlertDetail/OtherActions';
+import { Button } from '../common';
+import { useDialer } from './useDialer';
+import { useStartConversation } from './useStartConversation';
+
+export const MessageOwner = ({ alert: { ownerId } }: AlertActionProps): ReactElement | null => {
+  const user = useUser();
+  const { busy, start } = useStartConversation();
+  if (!ownerId || ownerId === user.id) return null;
+  return (
+    <Button
+      label="Message the owner"
+      icon="message-text"
+      variant="secondary"
+      busy={busy}
+      onPress={() => start({ memberIds: [ownerId] })}
+    />
+  );
+};
+
+export const CallHandset = ({ history }: AlertActionProps): ReactElement | null => {
+  const dial = useDialer();
+  const handset = history?.handset;
+  if (!handset) return null;
+  return (
+    <Button
+      label="Call resident's handset"
+      icon="deskphone"
+      variant="secondary"
+      onPress={() => dial(handset.dialNumber)}
+    />
+  );
+};

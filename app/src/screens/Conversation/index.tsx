@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../components/alerts/DeliveryBanners';
+import { Banner, EmptyState, Loading, Screen } from '../../components/common';
+import { CallButton } from '../../components/talk/CallButton';
+import { useConnection, useUser } from '../../contexts';
+import { useInbox, useThread } from '../../contexts/MessagesContext';
+import type { RootScreenProps } from '../../navigation/routes';
+import { namesIn, othersIn, titleOf } from '../../services/messages/titles';
+import { Chat } from './Chat';
+import { useConversationSync } from './useConversationSync';
+
+const ConversationView = ({ id }: { id: string }): ReactElement => {
+  const user = useUser();
+  const offline = useConnection() === 'offline';
+  const conversation = useInbox().conversations?.find(each => each.id === id);
+  const { loaded } = useThread(id);
+  const { error, reload } = useConversationSync(id, conversation);
+  const reachable = conversation && othersIn(conversation, user.id).filter(one => !one.archived);
+  const callee = conversation?.kind === 'direct' ? reachable?.[0] : undefined;
+
+  return (
+    <Screen
+      back
+      scroll={false}
+      title={conversation ? titleOf(conversation, user.id) : 'Conversation'}
+      subtitle={conversation?.title ? namesIn(conversation, user.id) : undefined}
+      actions={callee && <CallButton person={callee} />}
+    >
+      <OfflineBanner />
+      {!!error && !offline && (
+        <Banner title={error} action={{ label: 'Try again', onPress: reload }} />
+      )}
+      <Chat
+        conversationId={id}
+        canWrite={reachable?.length !== 0}
+        placeholder={
+          loaded ? (
+            <EmptyState icon="message-text" title="No messages yet" detail="Write the first one." />
+          ) : (
+            !error && <Loading />
+          )
+        }
+      />
+    </Screen>
+  );
+};
+
+// A notification can swap the conversation under this screen; the key drops the last one's state.
+export const ConversationScreen = ({ route }: RootScreenProps<'Conversation'>): ReactElement => (
+  <ConversationView key={route.params.conversationId} id={route.params.conversationId} />
+);

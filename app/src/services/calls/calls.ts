@@ -1,0 +1,215 @@
+import { CALL_LIMITS, type IceServer, type User } from '@caregiver-alerts/contract';
+import { createStore, localId, type Readable, watch } from '../store';
+import { type Clock, createTimer, ignore } from '../timing';
+import type { Phone } from '../types';
+import type { Call, CallProblem, VoiceLine, VoiceTransport } from './types';
+
+export interface CallsState {
+  /** An ended call stays, to say what went wrong, until `hangUp` or the next call. */
+  call: Call | null;
+  microphoneDenied: boolean;
+}
+
+export interface Calls extends Readable<CallsState> {
+  hasSpeakerSwitch: boolean;
+  place(callee: Pick<User, 'id' | 'displayName'>): Promise<void>;
+  accept(): Promise<void>;
+  /** Declines, cancels, ends or dismisses, as fits the call's phase. */
+  hangUp(): void;
+  setMuted(muted: boolean): void;
+  setSpeaker(speaker: boolean): void;
+  checkMicrophone(): Promise<void>;
+}
+
+/** The call in progress. Work that outlives its call finds that `live` is another object. */
+interface Live {
+  callId?: string;
+  iceServers: IceServer[];
+  line?: VoiceLine;
+  isCaller: boolean;
+}
+
+/** The server ends the ringing; this is for when its word is lost. */
+const RING_GUARD_MS = (CALL_LIMITS.ringSec + 10) * 1000;
+export const CONNECT_MS = 25_000;
+
+export const createCalls = (phone: Phone, voice: VoiceTransport, clock: Clock): Calls => {
+  const { link, notifier } = phone;
+  const store = createStore<CallsState>({ call: null, microphoneDenied: false });
+  let live: Live | undefined;
+
+  const phase = (): Call['phase'] | undefined => store.get().call?.phase;
+  const show = (change: Partial<Call>): void => {
+    const { call } = store.get();
+    if (call) store.update({ call: { ...call, ...change } });
+  };
+
+  const begin = (next: Live, peerName: string): Live => {
+    const phase = next.isCaller ? 'calling' : 'incoming';
+    store.update({ call: { key: localId(), peerName, phase, muted: false, speaker: false } });
+    patience.set(RING_GUARD_MS);
+    return (live = next);
+  };
+
+  /** Ends it on this phone alone. */
+  const finish = (problem?: CallProblem, refusal?: string): void => {
+    live?.line?.close();
+    live = undefined;
+    patience.clear();
+    notifier.endCallRing();
+    if (problem) show({ phase: 'ended', problem, refusal });
+    else store.update({ call: null });
+  };
+
+  /** Ends it for both. */
+  const leave = (problem?: CallProblem): void => {
+    const event = phase() === 'incoming' ? 'call:decline' : 'call:end';
+    if (live?.callId) link.emit(event, { callId: live.callId }, ignore);
+    finish(problem);
+  };
+
+  const miss = (): void => {
+    phone.notices.add(`Missed call from ${store.get().call?.peerName}.`);
+    finish();
+  };
+
+  const patience = createTimer(clock, () => {
+    if (phase() === 'incoming') miss();
+    else leave(phase() === 'calling' ? 'unanswered' : 'no_audio');
+  });
+
+  const startConnecting = (): void => {
+    show({ phase: 'connecting' });
+    patience.set(CONNECT_MS);
+  };
+
+  /** False if the call is over by the time that the user has answered the system's question. */
+  const openLine = async (mine: Live): Promise<boolean> => {
+    const line = await voice.open().catch(ignore);
+    store.update({ microphoneDenied: !line });
+    if (live !== mine) line?.close();
+    else if (!line) leave('microphone');
+    else {
+      mine.line = line;
+      const { muted = false, speaker = false } = store.get().call ?? {};
+      line.setMuted(muted);
+      line.setSpeaker(speaker);
+    }
+    return live === mine;
+  };
+
+  const prepareLine = ({ line, iceServers }: Live, callId: string): void =>
+    line?.prepare(iceServers, {
+      onSignal: signal => link.emit('call:signal', { callId, signal }, ignore),
+      onFailed: () => leave(phase() === 'connected' ? 'lost' : 'no_audio'),
+      onConnected: () => {
+        patience.clear();
+        if (phase() !== 'connected') show({ phase: 'connected', connectedAt: phone.now() });
+      },
+    });
+
+  const place: Calls['place'] = async callee => {
+    if (live) return;
+    const mine = begin({ isCaller: true, iceServers: [] }, callee.displayName);
+    if (!(await openLine(mine))) return;
+    patience.set(RING_GUARD_MS);
+    const isSent = link.emit('call:invite', { calleeId: callee.id }, answer => {
+      if ('callId' in answer) {
+        if (live === mine) Object.assign(mine, answer);
+        else link.emit('call:end', { callId: answer.callId }, ignore);
+      } else if (live === mine) {
+        if ('reason' in answer) finish(answer.reason);
+        else finish('refused', answer.message);
+      }
+    });
+    if (!isSent) finish('offline');
+  };
+
+  const accept = async (): Promise<void> => {
+    const mine = live;
+    if (!mine?.callId || phase() !== 'incoming') return;
+    const { callId } = mine;
+    notifier.endCallRing();
+    startConnecting();
+    if (!(await openLine(mine))) return;
+    prepareLine(mine, callId);
+    link.emit('call:accept', { callId }, answer => {
+      if (live === mine && 'status' in answer) finish('refused', answer.message);
+    });
+  };
+
+  const forLiveCall =
+    <Event extends { callId: string }>(handle: (event: Event, mine: Live) => void) =>
+    (event: Event): void => {
+      if (live?.callId === event.callId) handle(event, live);
+    };
+
+  link.on('call:invite', ({ callId, callerName, iceServers }) => {
+    // This phone was about to place a call of its own, and the other got there first.
+    if (live) leave();
+    begin({ callId, iceServers, isCaller: false }, callerName);
+    notifier.ringCall({ callId, callerName });
+  });
+  link.on(
+    'call:accept',
+    forLiveCall(({ callId }, mine) => {
+      // Still ringing here, so another of the user's phones has answered.
+      if (phase() === 'incoming') return finish();
+      if (!mine.isCaller) return;
+      startConnecting();
+      prepareLine(mine, callId);
+      mine.line?.offer();
+    }),
+  );
+  link.on(
+    'call:decline',
+    forLiveCall((_, mine) => finish(mine.isCaller ? 'declined' : undefined)),
+  );
+  link.on(
+    'call:end',
+    forLiveCall(({ reason }) => {
+      if (phase() === 'incoming') miss();
+      else if (reason !== 'hung_up') finish(reason);
+      else finish(phase() === 'calling' ? 'declined' : undefined);
+    }),
+  );
+  link.on(
+    'call:signal',
+    forLiveCall(({ signal }, mine) => mine.line?.receive(signal)),
+  );
+
+  notifier.onCallAnswer(forLiveCall(({ answer }) => (answer === 'accept' ? accept() : leave())));
+  // The server ends a call whose socket has gone, and this phone can no longer be told.
+  link.subscribe(() => {
+    if (!live || link.get().connection !== 'offline') return;
+    if (phase() === 'incoming') miss();
+    else leave('lost');
+  });
+  watch(
+    phone.session,
+    state => state.user?.id,
+    () => finish(),
+  );
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    hasSpeakerSwitch: voice.hasSpeakerSwitch,
+    place,
+    accept,
+    hangUp: () => leave(),
+    setMuted: muted => {
+      live?.line?.setMuted(muted);
+      show({ muted });
+    },
+    setSpeaker: speaker => {
+      live?.line?.setSpeaker(speaker);
+      show({ speaker });
+    },
+    checkMicrophone: async () => {
+      const permission = await voice.microphonePermission().catch(() => 'prompt');
+      // Android reports a refusal as "prompt", so that answer changes nothing.
+      if (permission !== 'prompt') store.update({ microphoneDenied: permission === 'denied' });
+    },
+  };
+};

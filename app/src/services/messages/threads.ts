@@ -1,0 +1,134 @@
+import type { Message, MessageStatus } from '@caregiver-alerts/contract';
+import { createStore, localId, type Readable, watch } from '../store';
+import { ignore } from '../timing';
+import type { Phone } from '../types';
+import {
+  clearedForNewestPage,
+  EMPTY_THREAD,
+  isFullPage,
+  type Thread,
+  withMessages,
+} from './thread';
+
+export interface Threads extends Readable<{ byId: ReadonlyMap<string, Thread> }> {
+  /** Text typed and not yet sent, by conversation, so that leaving the screen loses nothing. */
+  drafts: Map<string, string>;
+  loadNewest(conversationId: string): Promise<void>;
+  loadEarlier(conversationId: string): Promise<void>;
+  /** If these two reject, the message stays, marked `failed`. */
+  send(conversationId: string, body: string): Promise<void>;
+  retry(message: Message): Promise<void>;
+  hide(message: Message): Promise<void>;
+}
+
+/** The messages of the conversations that were opened. They are kept in memory only. */
+export const createThreads = ({ api, link, session, now }: Phone): Threads => {
+  const store = createStore<{ byId: ReadonlyMap<string, Thread> }>({ byId: new Map() });
+  const drafts = new Map<string, string>();
+  let lastPost: Promise<unknown> = Promise.resolve();
+
+  const threadOf = (id: string): Thread => store.get().byId.get(id) ?? EMPTY_THREAD;
+  const put = (id: string, thread: Thread): void =>
+    store.update({ byId: new Map(store.get().byId).set(id, thread) });
+  const add = (id: string, messages: Message[], thread = threadOf(id)): void =>
+    put(id, withMessages(thread, messages, session.get().user?.id ?? ''));
+  const isUnsent = ({ conversationId, id }: Message): boolean =>
+    threadOf(conversationId).unsent.some(message => message.id === id);
+
+  const mark = (message: Message, status: MessageStatus): void => {
+    if (!isUnsent(message)) return;
+    const thread = threadOf(message.conversationId);
+    const unsent = thread.unsent.map(each => (each.id === message.id ? { ...each, status } : each));
+    put(message.conversationId, { ...thread, unsent });
+  };
+
+  const post = async (message: Message): Promise<void> => {
+    // Deleted while it waited its turn, or its author has signed out.
+    if (!isUnsent(message)) return;
+    const { conversationId, body, clientId } = message;
+    try {
+      const { data } = await api.post<Message>('/messages', { conversationId, body, clientId });
+      add(conversationId, [data]);
+    } catch (error) {
+      // The answer was lost, but the socket has brought the message.
+      if (!isUnsent(message)) return;
+      mark(message, 'failed');
+      throw error;
+    }
+  };
+
+  /** One at a time, so that messages arrive in the order that they were typed. */
+  const enqueue = (message: Message): Promise<void> => {
+    mark(message, 'sending');
+    const posted = lastPost.then(() => post(message));
+    lastPost = posted.catch(ignore);
+    return posted;
+  };
+
+  const fetchPage = async (conversationId: string, before?: number): Promise<Message[]> =>
+    (await api.get<Message[]>('/messages', { params: { conversationId, before } })).data;
+
+  link.on('message:new', message => {
+    if (store.get().byId.has(message.conversationId)) add(message.conversationId, [message]);
+  });
+  link.on('message:status', ({ conversationId, position }) => {
+    const thread = threadOf(conversationId);
+    if (position > thread.deliveredUpTo)
+      put(conversationId, { ...thread, deliveredUpTo: position });
+  });
+  watch(
+    session,
+    state => state.user?.id,
+    () => {
+      drafts.clear();
+      store.update({ byId: new Map() });
+    },
+  );
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    drafts,
+    retry: enqueue,
+    loadNewest: async id => {
+      const known = threadOf(id);
+      // From here on, messages that the socket brings are kept.
+      put(id, known);
+      const page = await fetchPage(id);
+      add(id, page, clearedForNewestPage(threadOf(id), known, page));
+    },
+    loadEarlier: async id => {
+      const page = await fetchPage(id, threadOf(id).stored.at(-1)?.position);
+      add(id, page, { ...threadOf(id), hasEarlier: isFullPage(page) });
+    },
+    send: async (conversationId, body) => {
+      const { user } = session.get();
+      if (!user) return;
+      const clientId = localId() + localId();
+      const message: Message = {
+        id: clientId,
+        clientId,
+        conversationId,
+        position: 0,
+        senderId: user.id,
+        senderName: user.displayName,
+        body,
+        sentAt: new Date(now()).toISOString(),
+        status: 'sending',
+      };
+      const thread = threadOf(conversationId);
+      put(conversationId, { ...thread, unsent: [message, ...thread.unsent] });
+      await enqueue(message);
+    },
+    hide: async message => {
+      if (message.position > 0) await api.delete(`/messages/${message.id}`);
+      const { stored, unsent, ...rest } = threadOf(message.conversationId);
+      const isOther = ({ id }: Message): boolean => id !== message.id;
+      put(message.conversationId, {
+        ...rest,
+        stored: stored.filter(isOther),
+        unsent: unsent.filter(isOther),
+      });
+    },
+  };
+};
