@@ -48,11 +48,6 @@ export const FloatingTabBar = ({
               <View>
                 {tabBarIcon?.({ focused, size: 22, color: focused ? colors.onFill : colors.muted })}
               </View>
-              {!!tabBarBadge && (
-                <View style={styles.badge}>
-                  <Tag label={String(tabBarBadge)} tone="red" filled />
-                </View>
-              )}
             </View>
             <AppText
               variant="caption"
@@ -63,6 +58,11 @@ export const FloatingTabBar = ({
             >
               {title}
             </AppText>
+            {!!tabBarBadge && (
+              <View style={styles.badge}>
+                <Tag label={String(tabBarBadge)} tone="red" filled />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
   tabInPill: { flexGrow: 1, flexShrink: 1 },
   tile: { width: 42, height: 34, alignItems: 'center', justifyContent: 'center' },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.control },
-  badge: { position: 'absolute', top: -5, left: 26, flexDirection: 'row', width: 48 },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 5, flexDirection: 'row' },
   pillLabel: { fontSize: 11, letterSpacing: -0.2 },
 });

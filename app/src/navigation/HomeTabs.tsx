@@ -13,6 +13,7 @@ import { AdminScreen } from './adminScreens';
 import { showActivity } from './container';
 import { FloatingTabBar, tabOptions } from './FloatingTabBar';
 import type { RootScreenProps, TabRoutes } from './routes';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -33,6 +34,7 @@ export const HomeTabs = ({ navigation }: RootScreenProps<'Tabs'>): ReactElement 
   return (
     <Tabs.Navigator
       tabBar={props => <FloatingTabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
     >
       <Tabs.Screen

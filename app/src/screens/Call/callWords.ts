@@ -16,7 +16,10 @@ const PROBLEMS: Record<CallProblem, [status: string, advice?: string]> = {
   unreachable: ['Unreachable', 'Their app is not connected. A message will wait for them.'],
   lost: ['Call lost', 'One of you lost the connection.'],
   offline: ['You are offline', 'Handsets and emergency services can still be dialled.'],
-  no_audio: ['No audio connection', 'The two devices cannot reach each other on this network.'],
+  no_audio: [
+    'No audio connection',
+    'If this keeps happening, the network may be keeping devices apart.',
+  ],
   microphone: [
     'Microphone access needed',
     Platform.OS === 'web'

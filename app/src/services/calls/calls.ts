@@ -33,6 +33,12 @@ interface Live {
 const RING_GUARD_MS = (CALL_LIMITS.ringSec + 10) * 1000;
 export const CONNECT_MS = 25_000;
 
+/** What the other end's hanging up means. */
+const HUNG_UP_WHILE: Partial<Record<Call['phase'], CallProblem>> = {
+  calling: 'declined',
+  connecting: 'no_audio',
+};
+
 export const createCalls = (phone: Phone, voice: VoiceTransport, clock: Clock): Calls => {
   const { link, notifier } = phone;
   const store = createStore<CallsState>({ call: null, microphoneDenied: false });
@@ -170,7 +176,7 @@ export const createCalls = (phone: Phone, voice: VoiceTransport, clock: Clock): 
     forLiveCall(({ reason }) => {
       if (phase() === 'incoming') miss();
       else if (reason !== 'hung_up') finish(reason);
-      else finish(phase() === 'calling' ? 'declined' : undefined);
+      else finish(HUNG_UP_WHILE[phase() ?? 'ended']);
     }),
   );
   link.on(

@@ -1,0 +1,208 @@
+import { expect, test } from 'vitest';
+import { CONNECT_MS, createCalls } from '../src/services/calls/calls';
+import { dialLink } from '../src/services/calls/dialLink';
+import { createInbox } from '../src/services/messages/inbox';
+import { shownMessages } from '../src/services/messages/thread';
+import { createThreads } from '../src/services/messages/threads';
+import { startScene } from './support/scene';
+
+/** A voice transport with no audio. It connects once an offer and an answer have crossed. */
+const fakeVoice = ({ connects = true } = {}) => {
+  const voice = {
+    hasSpeakerSwitch: true,
+    lines: [],
+    ask: async () => {},
+    microphonePermission: async () => 'prompt',
+    open: async () => {
+      await voice.ask();
+      let events;
+      const describe = type => events.onSignal({ description: { type, sdp: '' } });
+      const line = {
+        prepare: (_, given) => (events = given),
+        offer: () => describe('offer'),
+        receive: ({ description }) => {
+          if (description.type === 'offer') describe('answer');
+          if (connects) events.onConnected();
+        },
+        setMuted: muted => Object.assign(line, { muted }),
+        setSpeaker: speaker => Object.assign(line, { speaker }),
+        close: () => Object.assign(line, { closed: true }),
+      };
+      voice.lines.push(line);
+      return line;
+    },
+  };
+  return voice;
+};
+
+const talkingPhone = async (scene, person, { os = 'android', ...voiceOptions } = {}) => {
+  const handset = await scene.phoneOf(person, { os });
+  const voice = fakeVoice(voiceOptions);
+  const calls = createCalls(handset.app, voice, handset.os.modules().clock);
+  const [inbox, threads] = [createInbox(handset.app), createThreads(handset.app)];
+  await inbox.refresh();
+  const bodies = id => shownMessages(threads.get().byId.get(id)).map(({ body }) => body);
+  return Object.assign(handset, {
+    voice,
+    calls,
+    inbox,
+    threads,
+    bodies,
+    call: () => calls.get().call,
+  });
+};
+
+const startPair = async (options = {}) => {
+  const scene = await startScene({}, { mode: 'demo' });
+  const anas = await talkingPhone(scene, scene.ana, options);
+  const bens = await talkingPhone(scene, scene.ben, options);
+  await scene.home.settle();
+  const ring = async () => {
+    await anas.calls.place(scene.ben);
+    await expect.poll(bens.showing).toContain('Ana: Incoming call');
+  };
+  return { ...scene, anas, bens, ring };
+};
+
+test.for(['android', 'ios'])(
+  'on %s a call rings in the background, and is accepted from its notification',
+  async os => {
+    const { anas, bens, ring } = await startPair({ os });
+    bens.os.setAppState('background');
+    await ring();
+    expect(bens.heard('ring')).toBe(1);
+
+    await bens.os.centre.press('call', 'accept');
+
+    for (const phone of [anas, bens])
+      await expect.poll(phone.call).toMatchObject({ phase: 'connected' });
+    await expect.poll(bens.showing).toEqual([]);
+    bens.calls.setSpeaker(true);
+    bens.calls.setMuted(true);
+    expect(bens.voice.lines).toMatchObject([{ speaker: true, muted: true }]);
+    anas.calls.hangUp();
+    await expect.poll(bens.call).toBeNull();
+    expect([...anas.voice.lines, ...bens.voice.lines]).toMatchObject([
+      { closed: true },
+      { closed: true },
+    ]);
+  },
+);
+
+test('an alarm sounds during a call, and the call goes on', async () => {
+  const { bens, ring, press } = await startPair();
+  await ring();
+  await bens.calls.accept();
+  await expect.poll(bens.call).toMatchObject({ phase: 'connected' });
+
+  await press();
+
+  expect(bens.os.playing).toContain('alarm');
+  expect(bens.call().phase).toBe('connected');
+});
+
+test('the ringing stops on Decline, and when the caller gives up', async () => {
+  const { anas, bens, ring } = await startPair();
+  await ring();
+  await bens.os.centre.press('call', 'decline');
+  await expect.poll(anas.call).toMatchObject({ problem: 'declined' });
+  await expect.poll(bens.showing).toEqual([]);
+
+  await ring();
+  anas.calls.hangUp();
+  await expect.poll(bens.notices).toEqual(['Missed call from Ana.']);
+  await expect.poll(() => bens.os.playing).not.toContain('ring');
+});
+
+test('hanging up while the microphone is being asked for calls nobody, and frees it', async () => {
+  const { ben, anas, bens, settle } = await startPair();
+  let allow;
+  anas.voice.ask = () => new Promise(resolve => (allow = resolve));
+  const placing = anas.calls.place(ben);
+
+  anas.calls.hangUp();
+  allow();
+  await placing;
+  await settle();
+
+  expect(anas.voice.lines).toMatchObject([{ closed: true }]);
+  expect([anas.call(), bens.call(), bens.heard('ring')]).toEqual([null, null, 0]);
+});
+
+test('a callee with no microphone is told so, and the caller is not left waiting', async () => {
+  const { anas, bens, ring } = await startPair();
+  bens.voice.ask = () => Promise.reject(new Error('Permission denied'));
+  await ring();
+  await bens.calls.accept();
+  expect(bens.calls.get()).toMatchObject({
+    microphoneDenied: true,
+    call: { problem: 'microphone' },
+  });
+  await expect.poll(anas.call).toMatchObject({ problem: 'declined' });
+});
+
+test('a call whose audio never connects says so at both ends', async () => {
+  const { anas, bens, ring, advance } = await startPair({ connects: false });
+  await ring();
+  await bens.calls.accept();
+  await expect.poll(anas.call).toMatchObject({ phase: 'connecting' });
+
+  await advance(CONNECT_MS);
+  for (const phone of [anas, bens]) expect(phone.call()).toMatchObject({ problem: 'no_audio' });
+});
+
+test('a notification names the sender and never the text, and goes once it is read', async () => {
+  const { ben, anas, bens } = await startPair();
+  const { id } = await anas.inbox.open({ memberIds: [ben.id] });
+
+  await anas.threads.send(id, 'Edith Quillfeather has fallen');
+
+  await expect.poll(bens.showing).toEqual(['Ana: New message']);
+  expect(JSON.stringify([...bens.os.centre.displayed.values()])).not.toMatch(/Edith|fallen/);
+  expect(anas.showing()).toEqual([]);
+  await bens.inbox.markRead(id, 1);
+  await expect.poll(bens.showing).toEqual([]);
+});
+
+test('messages keep the order that they were typed in, and leave with the sign-out', async () => {
+  const { ben, anas } = await startPair();
+  const { id } = await anas.inbox.open({ memberIds: [ben.id] });
+  const typed = Array.from({ length: 10 }, (_, index) => `No. ${index}`);
+
+  await Promise.all(typed.map(body => anas.threads.send(id, body)));
+  expect(anas.bodies(id)).toEqual(typed.toReversed());
+
+  anas.threads.drafts.set(id, 'Half typed');
+  await anas.app.session.signOut();
+  expect(anas.inbox.get().conversations).toBeNull();
+  expect([anas.threads.get().byId.size, anas.threads.drafts.size]).toEqual([0, 0]);
+});
+
+test('after missing more than a page, a conversation pages back with no gap', async () => {
+  const { ben, anas, advance } = await startPair();
+  const { id } = await anas.inbox.open({ memberIds: [ben.id] });
+  await anas.threads.send(id, 'Before');
+  await anas.threads.loadNewest(id);
+
+  anas.suspend();
+  await Promise.all(
+    Array.from({ length: 60 }, () => ben.post('/messages', { conversationId: id, body: 'Missed' })),
+  );
+  anas.link.cut();
+  anas.resume();
+  await advance(20_000);
+  await anas.threads.loadNewest(id);
+  expect(anas.bodies(id)).toEqual(Array(50).fill('Missed'));
+  await anas.threads.loadEarlier(id);
+
+  expect(anas.bodies(id)).toEqual([...Array(60).fill('Missed'), 'Before']);
+  expect(anas.inbox.get().conversations).toMatchObject([{ unreadCount: 60 }]);
+});
+
+test.for([
+  ['(202) 555-0142', 'tel:2025550142'],
+  ['+1 202.555.0142', 'tel:+12025550142'],
+  ['555-0142 x 7', 'tel:5550142,7'],
+  ['Ext. 204', 'tel:204'],
+  ['*8#', 'tel:*8%23'],
+])('%s is dialled as %s', ([number, link]) => expect(dialLink(number)).toBe(link));
