@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { HOUR, SECOND, toIso } from '../src/common/clock';
+import { create } from './support/admin-records';
+import { startWing } from './support/wing';
+
+const post = (home, { deviceId }, type = 'pendant') =>
+  home.feed.post('/feed/alerts', { deviceId, type });
+
+test("a test call rings the device's group, says that it is a test, and follows new settings", async () => {
+  const { home, manager, ana, edith } = await startWing();
+  const phone = await ana.connect();
+  const { body: alert } = await manager.post(`/devices/${edith.device.id}/test`);
+  expect(await phone.expect('alert:new')).toMatchObject([
+    { id: alert.id, room: '204', detail: 'Test call from Morgan Manager' },
+  ]);
+  expect((await manager.get(`/devices/${edith.device.id}`)).body.inUse).toBe(true);
+
+  await manager.patch('/community', { repeatIntervalSec: 2 });
+  await home.advance(2 * SECOND);
+  await phone.expect('alert:reminder');
+});
+
+test('a device is out of service for 12 hours at most, and comes back by hand or by itself', async () => {
+  const { home, manager, edith } = await startWing();
+  const path = `/devices/${edith.device.id}`;
+  const inHours = hours => toIso(home.clock.now() + hours * HOUR);
+  for (const refused of [
+    { outOfServiceHours: 13 },
+    { outOfServiceUntil: inHours(12.1) },
+    { outOfServiceUntil: 'tonight' },
+  ])
+    expect((await manager.patch(path, refused)).status).toBe(400);
+
+  expect(
+    (await manager.patch(path, { outOfServiceUntil: inHours(12.01) })).body.outOfServiceUntil,
+  ).toBe(inHours(12));
+  expect((await post(home, edith)).status).toBe(202);
+  expect((await manager.post(`${path}/test`)).status).toBe(409);
+  await manager.patch(path, { outOfServiceUntil: null });
+  expect((await post(home, edith)).status).toBe(201);
+
+  expect((await manager.patch(path, { outOfServiceHours: 1 })).body.outOfServiceUntil).toBe(
+    inHours(1),
+  );
+  await home.jump(HOUR);
+  expect((await manager.get(path)).body.outOfServiceUntil).toBeNull();
+  expect((await post(home, edith)).status).toBe(201);
+});
+
+test('the type map applies to the next call, and what was only logged is listed', async () => {
+  const { home, manager, edith } = await startWing();
+  const mapping = await create(manager, 'type-mappings', {
+    sentType: 'reset',
+    mappedTo: 'log_only',
+  });
+  expect((await post(home, edith, 'RESET')).status).toBe(202);
+  expect((await manager.get('/feed-log')).body).toMatchObject([
+    { externalDeviceId: edith.deviceId, sentType: 'RESET', why: 'log_only' },
+  ]);
+  await manager.delete(`/type-mappings/${mapping.id}`);
+  expect((await post(home, edith, 'RESET')).status).toBe(201);
+});

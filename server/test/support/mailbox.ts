@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+
+/** A real SMTP server on loopback, which keeps what it is sent. */
+export const startMailbox = async () => {
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onAuth: ({ username, password }, _, answer) =>
+      password === 'p@ss' ? answer(null, { user: username }) : answer(new Error('Wrong password')),
+    onRcptTo: (_, __, answer) => answer(mailbox.refusing ? new Error('Mailbox full') : undefined),
+    async onData(stream, { envelope }, answer) {
+      const text = Buffer.concat(await stream.toArray()).toString();
+      mailbox.mail.push({ from: envelope.mailFrom.address, to: envelope.rcptTo[0].address, text });
+      answer();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => new Promise(resolve => smtp.close(resolve)));
+
+  const mailbox = {
+    settings: {
+      smtpUrl: `smtp://alerts:p%40ss@127.0.0.1:${smtp.server.address().port}`,
+      mailFrom: 'alerts@home.example',
+    },
+    refusing: false,
+    mail: [],
+    /** From the latest mail to that address. */
+    codeFor: email =>
+      mailbox.mail.findLast(({ to }) => to === email).text.match(/code is (\d{6})/)[1],
+  };
+  return mailbox;
+};
