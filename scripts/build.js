@@ -1,8 +1,16 @@
 // Builds into dist/ whichever of the server and the web app has changed since its last build.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { basename, join } from 'node:path';
 
 process.chdir(join(import.meta.dirname, '..'));
 
@@ -25,15 +33,45 @@ const isInstalledPackage = (id, importer) =>
   /^[@a-z]/.test(id) &&
   !/^(@caregiver-alerts\/|@oxc-project\/|[a-z]:\\)/i.test(id);
 
-const bundle = (input, tsconfig, file) => async () => {
-  const { build } = await import('rolldown');
-  await build({
-    input,
-    tsconfig,
-    platform: 'node',
-    external: isInstalledPackage,
-    output: { file, banner: '#!/usr/bin/env node' },
+// An install of @nestjs/swagger reports itself to an analytics service, and only the installer's own
+// package.json can turn that off. So it is no dependency: the package carries a copy.
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+const isServerDependency = id => id.match(/^(@[^/]+\/)?[^/]*/)[0] in dependencies;
+const COPIED_IN = [
+  '@nestjs/swagger',
+  '@nestjs/mapped-types',
+  'js-yaml',
+  'lodash',
+  'path-to-regexp',
+];
+const API_DOCS_FILES = /(-dist|LICENSE.*|NOTICE|\.png|-ui\.css|-(ui-bundle|preset)\.js)$/;
+
+const bundle =
+  (input, tsconfig, file, external = isInstalledPackage) =>
+  async () => {
+    const { build } = await import('rolldown');
+    await build({
+      input,
+      tsconfig,
+      platform: 'node',
+      external,
+      output: { file, banner: '#!/usr/bin/env node' },
+    });
+  };
+
+const buildServer = async () => {
+  await bundle(
+    'server/src/cli/main.ts',
+    'server/tsconfig.json',
+    'dist/cli.js',
+    isServerDependency,
+  )();
+  cpSync('node_modules/swagger-ui-dist', 'dist/api-docs', {
+    recursive: true,
+    filter: path => API_DOCS_FILES.test(path),
   });
+  for (const name of COPIED_IN)
+    cpSync(`node_modules/${name}/LICENSE`, `dist/api-docs/${basename(name)}.LICENSE.txt`);
 };
 
 const buildWeb = () =>
@@ -48,7 +86,7 @@ const parts = {
   },
   server: {
     output: 'dist/cli.js',
-    build: bundle('server/src/cli/main.ts', 'server/tsconfig.json', 'dist/cli.js'),
+    build: buildServer,
     inputs: ['server/src', 'scripts/build.js'],
   },
   web: {

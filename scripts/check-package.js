@@ -4,7 +4,6 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -24,8 +23,8 @@ const env = Object.fromEntries(
   ),
 );
 
-const npm = async (cwd, args, extra) => {
-  const child = spawn('npm', args, { cwd, env: { ...env, ...extra }, stdio: 'inherit' });
+const npm = async (cwd, args) => {
+  const child = spawn('npm', args, { cwd, env, stdio: 'inherit' });
   assert.deepEqual(await once(child, 'exit'), [0, null], `npm ${args[0]} failed`);
 };
 
@@ -37,15 +36,11 @@ const pack = async () => {
 const install = async source => {
   mkdirSync(project);
   writeFileSync(join(project, 'package.json'), '{"name": "empty", "version": "1.0.0"}');
-  // A dependency reports each install unless it is told not to. Any report would come here instead.
-  let reports = 0;
-  const analytics = createServer((_, response) => response.end(String(++reports)));
-  await once(analytics.listen(0, 'localhost').unref(), 'listening');
   console.log('Installing. SQLite may have to compile, which takes about two minutes.');
-  await npm(project, ['install', source], { SCARF_LOCAL_PORT: analytics.address().port });
+  await npm(project, ['install', source]);
 
-  assert.equal(reports, 0, 'the install sent analytics');
-  for (const name of ['expo', 'react-native', 'rolldown'])
+  // The last of these would report the install to an analytics service.
+  for (const name of ['expo', 'react-native', 'rolldown', '@scarf/scarf'])
     assert(!existsSync(join(project, 'node_modules', name)), `${name} was installed`);
 };
 
@@ -66,6 +61,10 @@ const runMainJob = async url => {
   const app = await fetch(new URL(script, url), inTime());
   assert.match(app.headers.get('content-type'), /javascript/);
   assert.match(await app.text(), /No active alerts/);
+
+  assert('/feed/alerts' in (await call('GET', '/api-docs-json')).paths);
+  const viewer = await fetch(`${url}/api-docs/swagger-ui-bundle.js`, inTime());
+  assert.match(await viewer.text(), /SwaggerUIBundle/);
 
   const { demo } = await call('GET', '/about');
   const { email } = demo.accounts.find(account => account.role === 'caregiver');

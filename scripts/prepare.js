@@ -3,9 +3,17 @@
 import { execFileSync } from 'node:child_process';
 import { relative } from 'node:path';
 
-const { INIT_CWD = '.', npm_command, npm_config_global, npm_config_location } = process.env;
-const isGlobal = npm_config_global === 'true' || npm_config_location === 'global';
+const { INIT_CWD = '.', npm_command, npm_config_global, _PACOTE_NO_PREPARE_ } = process.env;
+const isGlobal = npm_config_global === 'true';
 const isInCheckout = !relative('.', INIT_CWD).startsWith('..') && !isGlobal;
+
+// npm then installs its own temporary clone globally too, over the package that it is unpacking.
+if (isGlobal && _PACOTE_NO_PREPARE_) {
+  console.error(
+    'npm cannot build a git URL during a global install. Run "npm pack <git URL>", and install the .tgz that it writes.',
+  );
+  process.exit(1);
+}
 
 if (!isInCheckout || ['pack', 'publish'].includes(npm_command)) {
   // These would aim the build's own install at wherever the package is going.

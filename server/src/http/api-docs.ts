@@ -1,5 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
 export const serveApiDocs = (app: INestApplication): void => {
   const about = new DocumentBuilder()
@@ -14,5 +16,9 @@ export const serveApiDocs = (app: INestApplication): void => {
       'feedKey',
     )
     .build();
-  SwaggerModule.setup('api-docs', app, () => SwaggerModule.createDocument(app, about));
+  // The build puts the page's files beside the command.
+  const builtPage = fileURLToPath(new URL('api-docs', import.meta.url));
+  SwaggerModule.setup('api-docs', app, () => SwaggerModule.createDocument(app, about), {
+    customSwaggerUiPath: existsSync(builtPage) ? builtPage : undefined,
+  });
 };
