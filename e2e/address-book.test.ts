@@ -14,7 +14,7 @@ import { startText, watchDialer } from './support/talk';
 const startWithHandset = async () => {
   const wing = await startWebWing({ emergencyNumber: '555-0199' });
   const dialNumber = '(202) 555-0142 ext. 7';
-  const handset = await wing.home.insert('handsets', { label: 'Front desk', dialNumber });
+  const handset = (await wing.manager.post('/handsets', { label: 'Front desk', dialNumber })).body;
   return { ...wing, handset };
 };
 

@@ -4,12 +4,11 @@ import { dialLink } from '../src/services/calls/dialLink';
 import { createInbox } from '../src/services/messages/inbox';
 import { shownMessages } from '../src/services/messages/thread';
 import { createThreads } from '../src/services/messages/threads';
-import { startScene } from './support/scene';
+import { RECONNECT, startScene } from './support/scene';
 
 /** A voice transport with no audio. It connects once an offer and an answer have crossed. */
 const fakeVoice = ({ connects = true } = {}) => {
   const voice = {
-    hasSpeakerSwitch: true,
     lines: [],
     ask: async () => {},
     microphonePermission: async () => 'prompt',
@@ -199,10 +198,28 @@ test('after missing more than a page, a conversation pages back with no gap', as
   expect(anas.inbox.get().conversations).toMatchObject([{ unreadCount: 60 }]);
 });
 
+test('a page of live messages does not hide those that were missed before them', async () => {
+  const { ben, anas, advance } = await startPair();
+  const { id } = await anas.inbox.open({ memberIds: [ben.id] });
+  const bensText = body => ben.post('/messages', { conversationId: id, body });
+  await anas.threads.send(id, 'Before');
+  await anas.threads.loadNewest(id);
+
+  anas.link.cut();
+  await bensText('Missed');
+  anas.link.heal();
+  await advance(RECONNECT);
+  await Promise.all(Array(50).fill('Live').map(bensText));
+  await expect.poll(() => anas.bodies(id)).toHaveLength(51);
+  await anas.threads.loadNewest(id);
+  await anas.threads.loadEarlier(id);
+
+  expect(anas.bodies(id).slice(50)).toEqual(['Missed', 'Before']);
+});
+
 test.for([
   ['(202) 555-0142', 'tel:2025550142'],
   ['+1 202.555.0142', 'tel:+12025550142'],
-  ['555-0142 x 7', 'tel:5550142,7'],
-  ['Ext. 204', 'tel:204'],
+  ['555-0142,7', 'tel:5550142,7'],
   ['*8#', 'tel:*8%23'],
 ])('%s is dialled as %s', ([number, link]) => expect(dialLink(number)).toBe(link));

@@ -66,6 +66,7 @@ export const ICON_NAMES = [
   'swap-horizontal',
   'undo',
   'volume-high',
+  'volume-low',
   'volume-off',
   'wrench',
 ] as const satisfies readonly MaterialDesignIconsIconName[];

@@ -5,6 +5,8 @@ interface Listed {
   id: string;
   name: string;
   detail: string;
+  /** What a search looks at besides the name. */
+  keywords?: string;
 }
 
 export type Contact =
@@ -31,13 +33,18 @@ export const contactSections = (
   const activeGroups = groups.filter(group => !group.archived);
 
   const people = colleagues.map((user): Contact => {
-    const theirGroups = activeGroups.filter(group => user.groupIds.includes(group.id));
-    const detail = [
-      user.onDuty ? 'On duty' : 'Off duty',
+    const tags = [
       ...(user.role === 'manager' ? ['Manager'] : []),
-      ...theirGroups.map(group => group.name),
-    ].join(' · ');
-    return { kind: 'person', id: user.id, name: user.displayName, detail, memberIds: [user.id] };
+      ...activeGroups.filter(({ id }) => user.groupIds.includes(id)).map(({ name }) => name),
+    ];
+    return {
+      kind: 'person',
+      id: user.id,
+      name: user.displayName,
+      detail: [user.onDuty ? 'On duty' : 'Off duty', ...tags].join(' · '),
+      keywords: tags.join(' '),
+      memberIds: [user.id],
+    };
   });
   const teams = activeGroups.map(({ id, name, memberIds: everyone }): Contact => {
     const memberIds = everyone.filter(memberId => colleagueIds.has(memberId));
@@ -50,6 +57,7 @@ export const contactSections = (
       id,
       name: label,
       detail: dialNumber,
+      keywords: dialNumber,
     }));
 
   return Object.entries({ Caregivers: people, Groups: teams, Handsets: phones }).map(

@@ -38,7 +38,7 @@ export const AddressBookScreen = (): ReactElement => {
   const sections = everyone
     .map(({ title, data }) => ({
       title,
-      data: data.filter(({ name, detail }) => matches(`${name} ${detail}`)),
+      data: data.filter(({ name, keywords = '' }) => matches(`${name} ${keywords}`)),
     }))
     .filter(({ data }) => data.length > 0);
   const request = conversationWith(

@@ -33,12 +33,12 @@ const controlsFor = ({ phase, muted, speaker }: Call): Control[] => {
   };
   const loud: Control = {
     label: 'Speaker',
-    icon: 'volume-high',
+    icon: speaker ? 'volume-high' : 'volume-low',
     tone: 'blue',
     on: speaker,
     onPress: () => calls.setSpeaker(!speaker),
   };
-  return [mute, ...(calls.hasSpeakerSwitch ? [loud] : []), { ...hangUp, label: 'Hang up' }];
+  return [mute, loud, { ...hangUp, label: 'Hang up' }];
 };
 
 interface CallControlsProps {
@@ -61,7 +61,7 @@ export const CallControls = ({ call, compact }: CallControlsProps): ReactElement
         <IconDisc name={icon} tone={tone} size={compact ? 40 : 72} filled={on ?? true} />
         {!compact && (
           <AppText variant="label" color="onFill">
-            {on ? `${label} on` : label}
+            {label}
           </AppText>
         )}
       </Touchable>

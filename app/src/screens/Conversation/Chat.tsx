@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
 import { AppText, Button, useToast } from '../../components/common';
-import { colors, spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import { useUser } from '../../contexts';
 import { threads, useThread } from '../../contexts/MessagesContext';
 import { describeError } from '../../services/api/errors';
@@ -105,7 +105,13 @@ export const Chat = ({ conversationId, canWrite, placeholder }: ChatProps): Reac
 };
 
 const styles = StyleSheet.create({
-  chat: { flex: 1, backgroundColor: colors.card },
+  chat: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
   padded: { padding: spacing.lg },
   placeholder: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/alerts/DeliveryBanners';
 import { Banner, EmptyState, Loading, Screen } from '../../components/common';
 import { CallButton } from '../../components/talk/CallButton';
+import { spacing } from '../../config/theme';
 import { useConnection, useUser } from '../../contexts';
 import { useInbox, useThread } from '../../contexts/MessagesContext';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -26,9 +28,14 @@ const ConversationView = ({ id }: { id: string }): ReactElement => {
       subtitle={conversation?.title ? namesIn(conversation, user.id) : undefined}
       actions={callee && <CallButton person={callee} />}
     >
-      <OfflineBanner />
-      {!!error && !offline && (
-        <Banner title={error} action={{ label: 'Try again', onPress: reload }} />
+      {(offline || !!error) && (
+        <View style={styles.banner}>
+          {offline || !error ? (
+            <OfflineBanner />
+          ) : (
+            <Banner title={error} action={{ label: 'Try again', onPress: reload }} />
+          )}
+        </View>
       )}
       <Chat
         conversationId={id}
@@ -49,3 +56,7 @@ const ConversationView = ({ id }: { id: string }): ReactElement => {
 export const ConversationScreen = ({ route }: RootScreenProps<'Conversation'>): ReactElement => (
   <ConversationView key={route.params.conversationId} id={route.params.conversationId} />
 );
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

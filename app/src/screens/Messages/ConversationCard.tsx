@@ -23,7 +23,8 @@ export const ConversationCard = memo(({ conversation }: ConversationCardProps): 
   const { unsent } = useThread(id);
   const last = unsent[0] ?? lastMessage;
   const title = titleOf(conversation, user.id);
-  const sender = last?.senderId === user.id ? 'You' : kind === 'group' && last?.senderName;
+  const [firstName] = last?.senderName.split(' ') ?? [];
+  const sender = last?.senderId === user.id ? 'You' : kind === 'group' && firstName;
 
   return (
     <Touchable

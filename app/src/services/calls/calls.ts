@@ -11,7 +11,6 @@ export interface CallsState {
 }
 
 export interface Calls extends Readable<CallsState> {
-  hasSpeakerSwitch: boolean;
   place(callee: Pick<User, 'id' | 'displayName'>): Promise<void>;
   accept(): Promise<void>;
   /** Declines, cancels, ends or dismisses, as fits the call's phase. */
@@ -200,7 +199,7 @@ export const createCalls = (phone: Phone, voice: VoiceTransport, clock: Clock): 
   return {
     get: store.get,
     subscribe: store.subscribe,
-    hasSpeakerSwitch: voice.hasSpeakerSwitch,
+
     place,
     accept,
     hangUp: () => leave(),

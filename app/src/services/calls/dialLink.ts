@@ -1,5 +1,3 @@
-/** A number as people write it, as a `tel:` link. An extension is dialled after a pause. */
-export const dialLink = (number: string): string => {
-  const keys = number.replace(/(?<=\d[\s).,-]*)(extension|ext|x)/i, ',').replace(/[^\d+*#,;]/g, '');
-  return `tel:${keys.replaceAll('#', '%23')}`;
-};
+/** A stored number, without what only makes it readable, as a `tel:` link. A comma is a pause. */
+export const dialLink = (number: string): string =>
+  `tel:${number.replace(/[^\d+*#,]/g, '').replaceAll('#', '%23')}`;

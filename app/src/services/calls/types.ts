@@ -20,8 +20,6 @@ export interface VoiceLine {
 export type MicrophonePermission = 'granted' | 'denied' | 'prompt';
 
 export interface VoiceTransport {
-  /** False in a browser, where the system chooses the output. */
-  hasSpeakerSwitch: boolean;
   microphonePermission(): Promise<MicrophonePermission>;
   /** Asks for the microphone, and rejects without it. */
   open(): Promise<VoiceLine>;

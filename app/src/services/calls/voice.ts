@@ -8,7 +8,6 @@ import { createWebRtcLine } from './webRtcLine';
 // react-native-webrtc follows the browser's API under types of its own, hence the casts. It plays
 // the other end's audio by itself.
 export const createVoice = (session: Session): VoiceTransport => ({
-  hasSpeakerSwitch: true,
   microphonePermission: () =>
     webRtc.permissions.query({ name: 'microphone' }) as Promise<MicrophonePermission>,
   open: async () => {

@@ -1,9 +1,10 @@
-import { ignore } from '../timing';
 import type { VoiceTransport } from './types';
 import { createWebRtcLine } from './webRtcLine';
 
+/** A browser cannot choose an earpiece, so without Speaker a call is only quieter. */
+const QUIET_VOLUME = 0.5;
+
 export const createVoice = (): VoiceTransport => ({
-  hasSpeakerSwitch: false,
   microphonePermission: async () =>
     (await navigator.permissions.query({ name: 'microphone' })).state,
   open: async () => {
@@ -17,7 +18,7 @@ export const createVoice = (): VoiceTransport => ({
         peer.ontrack = ({ track }) => (output.srcObject = new MediaStream([track]));
         return peer;
       },
-      setSpeaker: ignore,
+      setSpeaker: on => (output.volume = on ? 1 : QUIET_VOLUME),
       release: () => (output.srcObject = null),
     });
   },

@@ -9,6 +9,8 @@ export interface Thread {
   deliveredUpTo: number;
   loaded: boolean;
   hasEarlier: boolean;
+  /** The socket brought a message that does not follow on from the one before. */
+  mayHaveGap: boolean;
 }
 
 export const EMPTY_THREAD: Thread = {
@@ -17,6 +19,7 @@ export const EMPTY_THREAD: Thread = {
   deliveredUpTo: 0,
   loaded: false,
   hasEarlier: false,
+  mayHaveGap: false,
 };
 
 /** Adds what the server has sent, in any order and however often. */
@@ -40,7 +43,11 @@ export const isFullPage = (page: Message[]): boolean => page.length === MESSAGE_
  */
 export const clearedForNewestPage = (thread: Thread, known: Thread, page: Message[]): Thread => {
   const oldest = page.at(-1);
-  const joinsUp = known.loaded && isFullPage(page) && known.stored.some(m => m.id === oldest?.id);
+  const joinsUp =
+    known.loaded &&
+    !known.mayHaveGap &&
+    isFullPage(page) &&
+    known.stored.some(m => m.id === oldest?.id);
   const knownIds = new Set(known.stored.map(message => message.id));
   const keeps = ({ id, position }: Message): boolean =>
     position < (oldest?.position ?? 0) ? joinsUp : !knownIds.has(id);
@@ -48,6 +55,7 @@ export const clearedForNewestPage = (thread: Thread, known: Thread, page: Messag
     ...thread,
     stored: thread.stored.filter(keeps),
     loaded: true,
+    mayHaveGap: false,
     hasEarlier: joinsUp ? thread.hasEarlier : isFullPage(page),
   };
 };

@@ -69,7 +69,10 @@ export const createThreads = ({ api, link, session, now }: Phone): Threads => {
     (await api.get<Message[]>('/messages', { params: { conversationId, before } })).data;
 
   link.on('message:new', message => {
-    if (store.get().byId.has(message.conversationId)) add(message.conversationId, [message]);
+    const thread = store.get().byId.get(message.conversationId);
+    if (!thread) return;
+    const skips = message.position > (thread.stored[0]?.position ?? 0) + 1;
+    add(message.conversationId, [message], { ...thread, mayHaveGap: thread.mayHaveGap || skips });
   });
   link.on('message:status', ({ conversationId, position }) => {
     const thread = threadOf(conversationId);
