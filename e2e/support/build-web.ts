@@ -5,7 +5,7 @@ const root = join(import.meta.dirname, '../..');
 
 export const webDir = join(root, 'dist/web');
 
-/** Runs once before the browser tests, and builds only if the app has changed. */
+/** Runs once before the browser tests, and builds only what has changed. */
 export const setup = () => {
-  execFileSync(process.execPath, ['scripts/build.js', 'web'], { cwd: root, stdio: 'inherit' });
+  execFileSync(process.execPath, ['scripts/build.js'], { cwd: root, stdio: 'inherit' });
 };

@@ -82,7 +82,9 @@ export const startServer = async (
     closers.push(() => closeApp(app));
     await app.get(Realtime).attach(app.getHttpServer());
     await app.listen({ port: config.port, host: config.host, backlog: CONNECTION_BACKLOG });
-    return { app, url: await app.getUrl(), stop };
+    // Nest says http, since the certificate was given to Fastify and not to it.
+    const url = (await app.getUrl()).replace(/^http:/, config.tls ? 'https:' : 'http:');
+    return { app, url, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -29,15 +29,20 @@ export const runCommand = (storage, args, env = {}) =>
   });
 
 /** `caregiver-alerts serve` as a process of its own, killed when the test ends. */
-export const spawnServer = async (storage, { port = 0, logTo = 'pipe' } = {}) => {
+export const spawnServer = async (
+  storage,
+  { port = 0, logTo = 'pipe', command = ['serve'], env = {} } = {},
+) => {
   port ||= await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const args = [cliFile, 'serve', '--port', port, '--data', storage.dataDir];
+  const args = [cliFile, ...command, '--port', port, '--data', storage.dataDir];
   let child, ended;
 
   const server = {
     url,
     log: '',
+    /** What it printed on starting. */
+    greeting: '',
     get pid() {
       return child.pid;
     },
@@ -48,13 +53,14 @@ export const spawnServer = async (storage, { port = 0, logTo = 'pipe' } = {}) =>
 
     async start() {
       child = spawn(process.execPath, [...args, '--key-file', storage.keyFile], {
-        env: environmentFor(storage, {}),
+        env: environmentFor(storage, env),
         stdio: ['ignore', 'pipe', logTo],
       });
       child.stderr?.on('data', text => (server.log += text));
       ended = once(child, 'close');
       const isUp = await Promise.race([once(child.stdout, 'data'), ended.then(() => false)]);
       if (!isUp) throw new Error(`The server did not start:\n${server.log}`);
+      server.greeting = String(isUp);
     },
 
     /** Returns its exit status. */
