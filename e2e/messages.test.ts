@@ -56,6 +56,7 @@ test('a message that fails says so, and Retry sends it once', async () => {
   await sendText(page, 'Bring the lift');
   const row = messageRow(page, 'Bring the lift');
   await seeText(row, 'Failed');
+  await seeText(row, 'The server cannot be reached');
   await button(page, 'Back').click();
   await seeText(page.getByTestId('conversation-card'), 'Failed');
   await openFirstConversation(page);

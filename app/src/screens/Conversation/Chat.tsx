@@ -1,4 +1,3 @@
-import type { Message } from '@caregiver-alerts/contract';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
@@ -6,14 +5,13 @@ import { AppText, Button, useToast } from '../../components/common';
 import { colors, radii, spacing } from '../../config/theme';
 import { useUser } from '../../contexts';
 import { threads, useThread } from '../../contexts/MessagesContext';
-import { describeError } from '../../services/api/errors';
-import { shownMessages } from '../../services/messages/thread';
+import { type ShownMessage, shownMessages } from '../../services/messages/thread';
 import { useTask } from '../../utils/useTask';
 import { Composer } from './Composer';
 import { MessageRow } from './MessageRow';
 
 interface ChatMessage extends IMessage {
-  message: Message;
+  message: ShownMessage;
 }
 
 interface ChatProps {
@@ -29,7 +27,7 @@ interface Toolbar {
   onSend: (typed: { text: string }) => void;
 }
 
-const toChatMessage = (message: Message): ChatMessage => ({
+const toChatMessage = (message: ShownMessage): ChatMessage => ({
   // The same before and after the server has it, so that its row is kept.
   _id: `${message.senderId} ${message.clientId}`,
   text: message.body,
@@ -47,15 +45,13 @@ export const Chat = ({ conversationId, canWrite, placeholder }: ChatProps): Reac
   const messages = useMemo(() => shownMessages(thread).map(toChatMessage), [thread]);
   const earlier = useTask(error => toast(error, 'error'));
   const loadEarlier = () => earlier.run(() => threads.loadEarlier(conversationId));
-  const send = (body: string) =>
-    threads.send(conversationId, body).catch(error => toast(describeError(error).message, 'error'));
 
   return (
     <View style={styles.chat}>
       <GiftedChat<ChatMessage>
         messages={messages}
         user={{ _id: user.id }}
-        onSend={typed => typed.forEach(({ text }) => send(text))}
+        onSend={typed => typed.forEach(({ text }) => threads.send(conversationId, text))}
         renderMessage={({ currentMessage, previousMessage, position }) => (
           <MessageRow
             message={currentMessage.message}

@@ -1,10 +1,10 @@
-import type { Message } from '@caregiver-alerts/contract';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, Touchable, useToast } from '../../components/common';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { usePhone } from '../../contexts';
 import { threads } from '../../contexts/MessagesContext';
+import type { ShownMessage } from '../../services/messages/thread';
 import { useTimezone } from '../../utils/sessionHooks';
 import { formatWhen } from '../../utils/time';
 import { useTask } from '../../utils/useTask';
@@ -17,7 +17,7 @@ const STATUS_LOOKS = {
 } as const;
 
 interface MessageRowProps {
-  message: Message;
+  message: ShownMessage;
   isOwn: boolean;
   /** False where it follows a message of the same sender. */
   startsRun: boolean;
@@ -59,13 +59,18 @@ export const MessageRow = ({ message, isOwn, startsRun }: MessageRowProps): Reac
           </AppText>
         )}
       </View>
+      {!!message.failure && (
+        <AppText role="alert" variant="small" color="red" style={styles.failure}>
+          {message.failure}
+        </AppText>
+      )}
       {message.status === 'failed' && (
         <Button
           label="Retry"
           icon="refresh"
           variant="secondary"
           pill
-          onPress={() => run(() => threads.retry(message))}
+          onPress={() => void threads.retry(message)}
         />
       )}
       {expanded && message.status !== 'sending' && (
@@ -98,5 +103,6 @@ const styles = StyleSheet.create({
   theirs: { backgroundColor: colors.blueTint, borderBottomLeftRadius: spacing.xs },
   aside: { maxWidth: '100%', paddingHorizontal: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  failure: { maxWidth: '84%', textAlign: 'right' },
   note: { fontSize: 12, lineHeight: 16 },
 });

@@ -1,10 +1,15 @@
 import { type Message, MESSAGE_LIMITS } from '@caregiver-alerts/contract';
 
+export interface ShownMessage extends Message {
+  /** Why it failed, in words. */
+  failure?: string;
+}
+
 /** What this phone has of one conversation. Lists are newest first. */
 export interface Thread {
   stored: readonly Message[];
   /** Typed here, and not known to have reached the server. */
-  unsent: readonly Message[];
+  unsent: readonly ShownMessage[];
   /** The user's own messages up to this position have reached a recipient. */
   deliveredUpTo: number;
   loaded: boolean;
@@ -60,7 +65,7 @@ export const clearedForNewestPage = (thread: Thread, known: Thread, page: Messag
   };
 };
 
-export const shownMessages = (thread: Thread): Message[] => [
+export const shownMessages = (thread: Thread): ShownMessage[] => [
   ...thread.unsent,
   ...thread.stored.map((message): Message =>
     message.position <= thread.deliveredUpTo ? { ...message, status: 'delivered' } : message,

@@ -1,6 +1,6 @@
 import type { Message, MessageStatus } from '@caregiver-alerts/contract';
+import { describeError } from '../api/errors';
 import { createStore, localId, type Readable, watch } from '../store';
-import { ignore } from '../timing';
 import type { Phone } from '../types';
 import {
   clearedForNewestPage,
@@ -15,7 +15,7 @@ export interface Threads extends Readable<{ byId: ReadonlyMap<string, Thread> }>
   drafts: Map<string, string>;
   loadNewest(conversationId: string): Promise<void>;
   loadEarlier(conversationId: string): Promise<void>;
-  /** If these two reject, the message stays, marked `failed`. */
+  /** These two never reject: the message stays, marked `failed`. */
   send(conversationId: string, body: string): Promise<void>;
   retry(message: Message): Promise<void>;
   hide(message: Message): Promise<void>;
@@ -25,7 +25,7 @@ export interface Threads extends Readable<{ byId: ReadonlyMap<string, Thread> }>
 export const createThreads = ({ api, link, session, now }: Phone): Threads => {
   const store = createStore<{ byId: ReadonlyMap<string, Thread> }>({ byId: new Map() });
   const drafts = new Map<string, string>();
-  let lastPost: Promise<unknown> = Promise.resolve();
+  let lastPost = Promise.resolve();
 
   const threadOf = (id: string): Thread => store.get().byId.get(id) ?? EMPTY_THREAD;
   const put = (id: string, thread: Thread): void =>
@@ -35,10 +35,13 @@ export const createThreads = ({ api, link, session, now }: Phone): Threads => {
   const isUnsent = ({ conversationId, id }: Message): boolean =>
     threadOf(conversationId).unsent.some(message => message.id === id);
 
-  const mark = (message: Message, status: MessageStatus): void => {
+  const mark = (message: Message, status: MessageStatus, failure?: string): void => {
+    // Its answer may have been lost after the socket brought it.
     if (!isUnsent(message)) return;
     const thread = threadOf(message.conversationId);
-    const unsent = thread.unsent.map(each => (each.id === message.id ? { ...each, status } : each));
+    const unsent = thread.unsent.map(each =>
+      each.id === message.id ? { ...each, status, failure } : each,
+    );
     put(message.conversationId, { ...thread, unsent });
   };
 
@@ -50,19 +53,14 @@ export const createThreads = ({ api, link, session, now }: Phone): Threads => {
       const { data } = await api.post<Message>('/messages', { conversationId, body, clientId });
       add(conversationId, [data]);
     } catch (error) {
-      // The answer was lost, but the socket has brought the message.
-      if (!isUnsent(message)) return;
-      mark(message, 'failed');
-      throw error;
+      mark(message, 'failed', describeError(error).message);
     }
   };
 
   /** One at a time, so that messages arrive in the order that they were typed. */
   const enqueue = (message: Message): Promise<void> => {
     mark(message, 'sending');
-    const posted = lastPost.then(() => post(message));
-    lastPost = posted.catch(ignore);
-    return posted;
+    return (lastPost = lastPost.then(() => post(message)));
   };
 
   const fetchPage = async (conversationId: string, before?: number): Promise<Message[]> =>
