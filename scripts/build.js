@@ -82,7 +82,7 @@ const parts = {
   bench: {
     output: 'dist/bench.js',
     build: bundle('bench/main.ts', 'bench/tsconfig.json', 'dist/bench.js'),
-    inputs: ['bench', 'server/src'],
+    inputs: ['bench', 'server/src', 'e2e/support'],
   },
   server: {
     output: 'dist/cli.js',
