@@ -25,7 +25,8 @@ export const escalationGroupsOf = ({ alert, world }: Draft): string[] =>
 /** Adds a circle to those told, and returns the people in it who are hearing for the first time. */
 export const tell = ({ alert, tracking, world }: Draft, circle: Circle): string[] => {
   if (!tracking.circles.includes(circle)) tracking.circles = [...tracking.circles, circle];
-  const added = [...peopleIn(world, circle)].filter(id => !alert.notifiedUserIds.includes(id));
+  const notified = new Set(alert.notifiedUserIds);
+  const added = [...peopleIn(world, circle)].filter(id => !notified.has(id));
   if (added.length > 0) alert.notifiedUserIds = [...alert.notifiedUserIds, ...added];
   return added;
 };

@@ -3,13 +3,12 @@ import type { Draft } from './draft';
 const RESEND_MS = 5000;
 
 /** Those who were told, are on duty and are connected, but have not confirmed. */
-export const awaitedIds = ({ alert, world }: Draft): string[] =>
-  alert.notifiedUserIds.filter(
-    id =>
-      world.staff.onDutyIds.has(id) &&
-      world.connected.has(id) &&
-      !alert.receivedUserIds.includes(id),
+export const awaitedIds = ({ alert, world }: Draft): string[] => {
+  const confirmed = new Set(alert.receivedUserIds);
+  return alert.notifiedUserIds.filter(
+    id => world.connected.has(id) && world.staff.onDutyIds.has(id) && !confirmed.has(id),
   );
+};
 
 /** An untaken alert is sent again to each phone that should have confirmed it and has not. */
 export const applyResending = (draft: Draft): void => {

@@ -39,8 +39,9 @@ export const review = (record: AlertRecord, world: World, news: News = {}): Outc
     applySafetyNet(draft);
     applyResending(draft);
     // Someone told while off duty has not heard it yet.
-    const back = awaitedIds(draft).filter(id => news.cameOnDuty?.includes(id));
-    draft.resentIds = [...draft.resentIds, ...back];
+    for (const id of news.cameOnDuty ?? []) {
+      if (awaitedIds(draft).includes(id)) draft.resentIds = [...draft.resentIds, id];
+    }
   }
   applyReminder(draft);
   return conclude(draft);
