@@ -9,7 +9,7 @@ export const parseServerAddress = (typed: string): string => {
   } catch {
     // Refused below, with every other address that is not a web address.
   }
-  if (!url || !['http:', 'https:'].includes(url.protocol) || url.username) {
+  if (!url || !['http:', 'https:'].includes(url.protocol) || url.username || /\s/.test(text)) {
     throw new Error('Enter the server’s address, such as alerts.example.org.');
   }
   if (url.protocol === 'http:' && !THIS_DEVICE.includes(url.hostname)) {
