@@ -11,7 +11,7 @@ export const cipher = {
   AESSealedData: {
     fromCombined: bytes => {
       if (!(bytes instanceof Uint8Array)) throw new Error('Android takes only bytes here');
-      return bytes;
+      return { bytes, combinedSize: bytes.length, ivSize: 12, tagSize: 16 };
     },
   },
   aesEncryptAsync: async (plain, key) => {
@@ -20,9 +20,10 @@ export const cipher = {
     const sealed = Buffer.concat([nonce, aes.update(plain), aes.final(), aes.getAuthTag()]);
     return { combined: async encoding => sealed.toString(encoding) };
   },
-  aesDecryptAsync: async (sealed, key) => {
+  aesDecryptAsync: async ({ bytes: sealed }, key) => {
     const aes = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12));
     aes.setAuthTag(sealed.subarray(-16));
-    return Buffer.concat([aes.update(sealed.subarray(12, -16)), aes.final()]);
+    // Android's buffer is sized by Cipher.getOutputSize, which is only an upper bound.
+    return Buffer.concat([aes.update(sealed.subarray(12, -16)), aes.final(), Buffer.alloc(16)]);
   },
 };

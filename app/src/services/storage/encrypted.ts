@@ -38,7 +38,10 @@ export const encrypted = (plain: KeyValue, secrets: KeyValue, cipher: Cipher): K
         // The type allows base64 here, but the Android module takes only bytes.
         const bytes = Uint8Array.from(atob(text), character => character.charCodeAt(0));
         const sealed = cipher.AESSealedData.fromCombined(bytes);
-        return new TextDecoder().decode(await cipher.aesDecryptAsync(sealed, key));
+        const opened = await cipher.aesDecryptAsync(sealed, key);
+        // Android hands back its whole buffer, which may be longer than the text.
+        const length = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
+        return new TextDecoder().decode(opened.subarray(0, length));
       } catch {
         // Damaged, or sealed with a key that is gone. Reading again cannot help.
         return null;
