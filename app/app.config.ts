@@ -40,6 +40,7 @@ const config: ExpoConfig = {
       'WAKE_LOCK',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_SPECIAL_USE',
+      'FOREGROUND_SERVICE_MICROPHONE',
       'SCHEDULE_EXACT_ALARM',
       'RECORD_AUDIO',
       'MODIFY_AUDIO_SETTINGS',
@@ -60,7 +61,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withTones.ts',
-    './plugins/withOnDutyService.ts',
+    './plugins/withServices.ts',
     './plugins/withPrivateCertificates.ts',
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks residents’ names.' }],

@@ -21,7 +21,7 @@ describe('an untaken call', () => {
       expect(shown).toMatchObject({
         title: 'Pendant · Room 204',
         channel: { id: 'alerts-1', importance: 4, vibration: true },
-        android: { lightUpScreen: true, category: 'alarm', groupId: id },
+        android: { category: 'alarm', groupId: id },
       });
     }
     const handedOver = JSON.stringify([phone.os.centre.log, [...phone.os.centre.triggers]]);
@@ -84,6 +84,8 @@ describe('an untaken call', () => {
 it.each(['android', 'ios'])('a maintenance alert wakes %s silently every 60 s', async os => {
   const scene = await startScene({ repeatIntervalSec: 10 });
   const phone = await scene.phoneOf(scene.ana, { os });
+  phone.os.setAppState('background');
+  const pressedAt = scene.home.clock.now();
   const id = await scene.press({ type: 'maintenance' });
   await scene.advance(61 * SECOND);
 
@@ -93,7 +95,11 @@ it.each(['android', 'ios'])('a maintenance alert wakes %s silently every 60 s', 
   for (const { title, android, ios } of [...phone.os.centre.log, ...scheduled]) {
     expect(title).toBe('Maintenance · Room 204');
     if (os === 'ios') expect([ios.interruptionLevel, ios.sound]).toEqual(['active', undefined]);
-    else expect(android).toMatchObject({ lightUpScreen: true, channelId: 'maintenance-1' });
+    else expect(android.channelId).toBe('maintenance-1');
+  }
+  if (os === 'android') {
+    expect(phone.os.wakes.map(({ at }) => at - pressedAt)).toEqual([0, 60_000]);
+    expect(scheduled.map(({ android }) => android.lightUpScreen)).toEqual(Array(15).fill(true));
   }
   const channel = phone.os.centre.channels.get('maintenance-1');
   if (os === 'android') expect([channel.sound, channel.vibration]).toEqual([undefined, false]);

@@ -46,11 +46,20 @@ describe('the generated Android project', () => {
     expect(manifest()).toContain(`android:scheme="${ACTIVITY_LINK.split(':')[0]}"`);
   });
 
+  it('gives the microphone to the call’s service, and never to the on-duty one', () => {
+    const services = manifest().match(/<service[^>]*>/g);
+    const [service, ...others] = services.filter(tag => tag.includes('microphone'));
+    expect(others).toEqual([]);
+    expect(service).toContain('android:name="app.notifee.core.ForegroundService"');
+    expect(service).toContain('tools:replace="android:foregroundServiceType"');
+  });
+
   it('asks for what alarms and calls need', () => {
     expect(asked()).toEqual(
       expect.arrayContaining([
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_SPECIAL_USE',
+        'FOREGROUND_SERVICE_MICROPHONE',
         'POST_NOTIFICATIONS',
         'SCHEDULE_EXACT_ALARM',
         'WAKE_LOCK',

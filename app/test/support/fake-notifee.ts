@@ -15,6 +15,10 @@ export class NotificationCentre {
   log = [];
   badge = 0;
   launchedBy = null;
+  holdsMicrophone = false;
+  /** Headless tasks of that service which have not ended. */
+  serviceTasks = 0;
+  private serviceTask;
   private observer;
 
   constructor(private os) {}
@@ -29,6 +33,8 @@ export class NotificationCentre {
   private display(notification) {
     const { id, android, ios } = notification;
     const { settings } = this.os;
+    if (android?.lightUpScreen) this.os.lightScreen(Infinity);
+    if (android?.asForegroundService) return this.startService();
     if (!settings.notifications || settings.blockedChannel === (android?.channelId ?? 'none'))
       return;
     this.displayed.set(id, notification);
@@ -37,6 +43,13 @@ export class NotificationCentre {
     const isHeld = ios && this.os.appState === 'active' && !ios.foregroundPresentationOptions.sound;
     const sound = channel?.sound ?? ios?.sound;
     if (sound && !isHeld && !settings.silentMode) this.os.sound(sound, 'notification', id);
+  }
+
+  private startService() {
+    this.os.crashed ||= this.os.appState !== 'active';
+    this.holdsMicrophone = true;
+    this.serviceTasks++;
+    void this.serviceTask().then(() => this.serviceTasks--);
   }
 
   nextTriggerAt() {
@@ -103,6 +116,8 @@ export class NotificationCentre {
       getDisplayedNotifications: async () =>
         [...this.displayed].map(([id, notification]) => ({ id, notification })),
       getTriggerNotificationIds: async () => [...this.triggers.keys()],
+      registerForegroundService: task => void (this.serviceTask = task),
+      stopForegroundService: async () => void (this.holdsMicrophone = false),
       getInitialNotification: async () => this.launchedBy,
       getNotificationSettings: readSettings,
       requestPermission: readSettings,

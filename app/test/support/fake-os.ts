@@ -1,16 +1,16 @@
-import { SAMPLE_RATE, synthesise, TONES } from '../../src/services/notifications/tones';
+import { FakeAudio, LENGTH_MS, toneOf } from './fake-audio';
 import { cipher } from './fake-cipher';
 import { NotificationCentre } from './fake-notifee';
 
-const LENGTH_MS = Object.fromEntries(
-  TONES.map(tone => [tone, (1000 * synthesise(tone).length) / SAMPLE_RATE]),
-);
 /** Timers this short only gather bursts, so they run without the clock being moved. */
 const BRIEF_MS = 100;
 
 /** A phone's operating system, which outlives the app. `modules` is what one run of the app sees. */
 export class FakeOs {
   centre = new NotificationCentre(this);
+  audio = new FakeAudio(this);
+  /** Each time that Android's screen was lit, and for how long it was held. */
+  wakes = [];
   keychain = new Map();
   files = new Map();
   /** Every sound that left the speaker. */
@@ -19,7 +19,7 @@ export class FakeOs {
   opened = [];
   service = null;
   serviceStarts = 0;
-  /** Android kills an app that stops its service before it has come to the foreground. */
+  /** Android kills an app that stops a starting service, or takes the microphone off screen. */
   crashed = false;
   private startTask = null;
   screenKeptOn = false;
@@ -50,8 +50,12 @@ export class FakeOs {
   ) {}
 
   sound(file, stream, source) {
-    const tone = file.replace(/^.*\/|\.wav$/g, '');
+    const tone = toneOf(file);
     this.sounds.push({ tone, stream, source, at: this.now(), until: this.now() + LENGTH_MS[tone] });
+  }
+
+  lightScreen(heldMs) {
+    this.wakes.push({ at: this.now(), heldMs });
   }
 
   stopSound(source) {
@@ -96,34 +100,14 @@ export class FakeOs {
     for (const sound of this.sounds) if (sound.stream !== 'notification') sound.until = -Infinity;
   }
 
-  private soundClass() {
-    const { settings } = this;
-    const start = (file, stream, player) => this.sound(file, stream, player);
-    const stop = player => this.stopSound(player);
-    let category;
-    return class Sound {
-      static MAIN_BUNDLE = '';
-      static setCategory = value => void (category = value);
-      constructor(
-        private file,
-        _folder,
-        onLoad,
-      ) {
-        queueMicrotask(() => onLoad(settings.playerWorks ? null : { message: 'not found' }));
-      }
-      play = () => (start(this.file, category, this), this);
-      stop = () => (stop(this), this);
-      release = this.stop;
-    };
-  }
-
   modules() {
     const { settings } = this;
     return {
       os: this.name,
       cipher,
       notifee: this.centre.asModule(),
-      Sound: this.soundClass(),
+      Sound: this.audio.soundClass(),
+      inCall: this.audio.inCallModule(),
       clock: {
         now: this.now,
         after: (ms, run) => {
@@ -133,8 +117,11 @@ export class FakeOs {
         },
       },
       volume: {
-        getVolume: async () =>
-          this.name === 'ios' ? { volume: settings.volume } : { volume: 0, alarm: settings.volume },
+        // On iOS it reads a slider that is on no screen, and may never have been given a value.
+        getVolume: async () => ({
+          volume: 0,
+          ...(this.name === 'android' && { alarm: settings.volume }),
+        }),
         setVolume: async level => void (settings.volume = level),
       },
       service: {

@@ -13,6 +13,7 @@ import { socketsTo } from './sockets';
 /** The app's real delivery code on a fake operating system, behind a link that can be broken. */
 class TestHandset {
   app;
+  device;
   requests = [];
   private inFlight = 0;
   private running = false;
@@ -24,7 +25,8 @@ class TestHandset {
   ) {}
 
   launch() {
-    this.app = createPhone(createNativeDevice(this.os.modules()));
+    this.device = createNativeDevice(this.os.modules());
+    this.app = createPhone(this.device);
     this.running = true;
     const { api } = this.app;
     const count = request => {

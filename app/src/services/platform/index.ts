@@ -6,6 +6,7 @@ import * as authentication from 'expo-local-authentication';
 import * as secureStore from 'expo-secure-store';
 import { AppState, Linking, Platform } from 'react-native';
 import service from 'react-native-background-actions';
+import inCall from 'react-native-incall-manager';
 import Sound from 'react-native-sound';
 import { VolumeManager } from 'react-native-volume-manager';
 import { systemClock } from '../timing';
@@ -16,6 +17,7 @@ export const device = createNativeDevice({
   clock: systemClock,
   notifee,
   Sound,
+  inCall,
   volume: VolumeManager,
   service,
   keepAwake,

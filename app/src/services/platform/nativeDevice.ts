@@ -1,10 +1,11 @@
+import { type CallAudio, createCallAudio } from '../calls/callAudio';
 import { createNativeChecks } from '../notifications/native/checks';
 import { createNativeGateway } from '../notifications/native/gateway';
 import { encrypted } from '../storage/encrypted';
 import type { NativeModules } from './nativeModules';
 import type { Device, KeyValue } from './types';
 
-export const createNativeDevice = (native: NativeModules): Device => {
+export const createNativeDevice = (native: NativeModules): Device & { callAudio: CallAudio } => {
   const { secureStore, authentication, appState } = native;
   // Readable on a locked phone, for Take on a notification, and never copied to another device.
   const access = { keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -14,10 +15,12 @@ export const createNativeDevice = (native: NativeModules): Device => {
     removeItem: key => secureStore.deleteItemAsync(key, access),
   };
   const storage = encrypted(native.asyncStorage, secrets, native.cipher);
+  const callAudio = createCallAudio(native);
 
   return {
     clock: native.clock,
-    gateway: createNativeGateway(native),
+    callAudio,
+    gateway: createNativeGateway(native, callAudio),
     checks: createNativeChecks(native),
     secrets,
     storage,

@@ -4,6 +4,7 @@ import type * as LocalAuthentication from 'expo-local-authentication';
 import type * as SecureStore from 'expo-secure-store';
 import type { AppState, Linking } from 'react-native';
 import type BackgroundService from 'react-native-background-actions';
+import type InCall from 'react-native-incall-manager';
 import type Sound from 'react-native-sound';
 import type { VolumeManager } from 'react-native-volume-manager';
 import type { Cipher } from '../storage/encrypted';
@@ -16,6 +17,7 @@ export interface NativeModules {
   clock: Clock;
   notifee: typeof notifee;
   Sound: typeof Sound;
+  inCall: typeof InCall;
   volume: typeof VolumeManager;
   service: typeof BackgroundService;
   keepAwake: typeof KeepAwake;

@@ -20,6 +20,11 @@ const LIMITS = {
     'Do not lock it or switch apps on duty. If you do, it warns you and your colleagues are told.',
 };
 
+/** A method of react-native-sound that its types leave out. It needs no player. */
+interface SystemVolume {
+  getSystemVolume(answer: (level: number) => void): void;
+}
+
 const check = (
   id: CheckId,
   title: string,
@@ -39,6 +44,8 @@ export const createNativeChecks = ({
   os,
   notifee,
   volume,
+  Sound,
+  appState,
   linking,
 }: NativeModules): DeviceChecks => {
   const isAndroid = os === 'android';
@@ -49,6 +56,14 @@ export const createNativeChecks = ({
   };
 
   const readVolume = async (): Promise<number> => {
+    if (!isAndroid) {
+      // The volume library reads a slider that is on no screen. This asks the audio session,
+      // which follows the buttons only while it is active.
+      if (appState.currentState === 'active') Sound.setActive(true);
+      return new Promise(resolve =>
+        (Sound.prototype as unknown as SystemVolume).getSystemVolume(resolve),
+      );
+    }
     // Android's answer has a level for each stream, which the library's type leaves out.
     const levels: { volume: number; alarm?: number } = await volume.getVolume();
     return levels.alarm ?? levels.volume;

@@ -30,7 +30,8 @@ export const CHANNELS = {
     vibration: false,
   },
   notice: { id: 'notices-1', name: 'Taken and closed', importance: LOW, vibration: false },
-} satisfies Record<PushKind | 'played', AndroidChannel>;
+  inCall: { id: 'in-call-1', name: 'Call in progress', importance: LOW, vibration: false },
+} satisfies Record<PushKind | 'played' | 'inCall', AndroidChannel>;
 
 const categoryOf = (actions: PushAction[]): string => actions.join('-');
 
@@ -55,19 +56,27 @@ const ANDROID_CATEGORIES: Partial<Record<PushKind, AndroidCategory>> = {
   message: AndroidCategory.MESSAGE,
 };
 
+const isUrgent = (kind: PushKind): boolean =>
+  kind === 'alarm' || kind === 'warning' || kind === 'call';
+
+export const lightsScreen = (kind: PushKind): boolean => isUrgent(kind) || kind === 'maintenance';
+
 /** `played` says that the app is sounding the tone itself, so the system must not. */
 export const toNotification = (
   { id, kind, title, body, target, actions }: Push,
   os: 'android' | 'ios',
-  played: boolean,
+  { played = false, scheduled = false }: { played?: boolean; scheduled?: boolean },
 ): Notification => {
   const data = { target: JSON.stringify(target) };
-  const isUrgent = kind === 'alarm' || kind === 'warning' || kind === 'call';
   const tone = TONE_OF[kind];
   if (os === 'ios') {
     const ios: Notification['ios'] = {
       // `active` with no sound lights the screen silently.
-      interruptionLevel: isUrgent ? 'timeSensitive' : kind === 'notice' ? 'passive' : 'active',
+      interruptionLevel: isUrgent(kind)
+        ? 'timeSensitive'
+        : kind === 'notice'
+          ? 'passive'
+          : 'active',
       foregroundPresentationOptions: { sound: !played, banner: kind !== 'notice', list: true },
       ...(tone && { sound: toneFile(tone) }),
       ...(actions.length > 0 && { categoryId: categoryOf(actions) }),
@@ -82,7 +91,8 @@ export const toNotification = (
     groupId: id,
     visibility,
     showTimestamp: true,
-    lightUpScreen: isUrgent || kind === 'maintenance',
+    // Notifee never lets the screen sleep again, so it lights it only when the app cannot.
+    lightUpScreen: scheduled && lightsScreen(kind),
     loopSound: kind === 'call',
     autoCancel: actions.length === 0,
     pressAction: { id: 'default', launchActivity: 'default' },

@@ -6,19 +6,23 @@ import {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import type { CallAudio } from '../../calls/callAudio';
 import type { NativeModules } from '../../platform/nativeModules';
 import { ignore } from '../../timing';
 import type { Target } from '../../types';
 import { ACTION_LABELS, type PushAction, type PushGateway, TONE_OF } from '../push';
-import { CHANNELS, IOS_CATEGORIES, toNotification } from './content';
+import { CHANNELS, IOS_CATEGORIES, lightsScreen, toNotification } from './content';
 import { ACTIVITY_LINK, androidDuty, iosDuty } from './onDuty';
 import { createPlayer } from './player';
 
+/** The system's own screen timeout follows this. */
+const LIGHT_MS = 3000;
+
 const isAction = (id: string | undefined): id is PushAction => !!id && id in ACTION_LABELS;
 
-export const createNativeGateway = (native: NativeModules): PushGateway => {
-  const { os, notifee, linking } = native;
-  const player = createPlayer(native);
+export const createNativeGateway = (native: NativeModules, callAudio: CallAudio): PushGateway => {
+  const { os, notifee, linking, inCall, appState } = native;
+  const player = createPlayer(native, callAudio);
 
   // Without the permission an exact alarm is dropped with no error. A late one beats none.
   const alarmType = async (): Promise<AlarmType> => {
@@ -39,16 +43,19 @@ export const createNativeGateway = (native: NativeModules): PushGateway => {
         : notifee.setNotificationCategories(IOS_CATEGORIES),
 
     show: async push => {
+      if (os === 'android' && lightsScreen(push.kind) && appState.currentState !== 'active') {
+        inCall.pokeScreen(LIGHT_MS);
+      }
       const tone = TONE_OF[push.kind];
       const played = tone !== null && (await player.play(tone));
-      return notifee.displayNotification(toNotification(push, os, played)).then(
+      return notifee.displayNotification(toNotification(push, os, { played })).then(
         () => true,
         () => played,
       );
     },
 
     schedule: async (push, timestamp) => {
-      await notifee.createTriggerNotification(toNotification(push, os, false), {
+      await notifee.createTriggerNotification(toNotification(push, os, { scheduled: true }), {
         type: TriggerType.TIMESTAMP,
         timestamp,
         ...(os === 'android' && { alarmManager: { type: await alarmType() } }),

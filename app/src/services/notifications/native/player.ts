@@ -1,4 +1,5 @@
 import type Sound from 'react-native-sound';
+import type { CallAudio } from '../../calls/callAudio';
 import type { NativeModules } from '../../platform/nativeModules';
 import { type Tone, toneFile } from '../tones';
 
@@ -14,17 +15,25 @@ const INSISTENT: Tone[] = ['alarm', 'warning', 'chime'];
 const TOGETHER_MS = 500;
 
 /** Plays on Android's alarm stream, and past an iPhone's mute switch while the app is in front. */
-export const createPlayer = ({ os, Sound, appState, clock }: NativeModules): Player => {
+export const createPlayer = (
+  { os, Sound, appState, clock }: NativeModules,
+  callAudio: CallAudio,
+): Player => {
   const playing = new Map<Tone, { sound: Promise<Sound | null>; since: number }>();
   // Mixing, because a player that takes the audio focus is paused by whatever takes it next.
-  Sound.setCategory(os === 'android' ? 'Alarm' : 'Playback', true);
+  if (os === 'android') Sound.setCategory('Alarm', true);
 
   // A fresh player each time: one that has met an error stays silent for good.
   const start = (tone: Tone): Promise<Sound | null> =>
     new Promise(resolve => {
-      const sound: Sound = new Sound(toneFile(tone), Sound.MAIN_BUNDLE, error =>
-        resolve(error ? null : sound.play(() => sound.release())),
-      );
+      // Each time, since a call changes it. Not mixing: the library then adds a Bluetooth option,
+      // for which iOS refuses the whole category, and the mute switch silences the alarm.
+      if (os === 'ios' && !callAudio.isInCall()) Sound.setCategory('Playback', false);
+      const sound: Sound = new Sound(toneFile(tone), Sound.MAIN_BUNDLE, error => {
+        if (error) return resolve(null);
+        if (tone === 'alarm') callAudio.makeWayForAlarm(1000 * sound.getDuration());
+        resolve(sound.play(() => sound.release()));
+      });
     });
   const stop = (tone: Tone): void => {
     void playing.get(tone)?.sound.then(sound => sound?.stop().release());
@@ -32,7 +41,10 @@ export const createPlayer = ({ os, Sound, appState, clock }: NativeModules): Pla
   };
 
   return {
-    stop,
+    stop: tone => {
+      stop(tone);
+      if (tone === 'alarm') callAudio.makeWayForAlarm(0);
+    },
     play: async tone => {
       if (!INSISTENT.includes(tone)) return false;
       if (os === 'ios' && appState.currentState !== 'active') return false;

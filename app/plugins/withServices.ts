@@ -7,12 +7,10 @@ import {
   withDangerousMod,
 } from 'expo/config-plugins';
 
-const SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
-
 // Of the service types, only `specialUse` may run for a whole shift.
-const service = {
+const onDuty = {
   $: {
-    'android:name': SERVICE,
+    'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
     'android:exported': 'false' as const,
     'android:foregroundServiceType': 'specialUse',
   },
@@ -26,12 +24,25 @@ const service = {
   ],
 };
 
-/** Declares Android's foreground service, and adds the icon that its notification needs. */
-const withOnDutyService: ConfigPlugin = config => {
+// Notifee declares its service as a `shortService`, which Android ends after three minutes.
+const inCall = {
+  $: {
+    'android:name': 'app.notifee.core.ForegroundService',
+    'android:foregroundServiceType': 'microphone',
+    'tools:replace': 'android:foregroundServiceType',
+  },
+};
+
+const SERVICES = [onDuty, inCall];
+const NAMES = SERVICES.map(({ $ }) => $['android:name']);
+
+/** Declares Android's foreground services, and adds the icon that their notifications need. */
+const withServices: ConfigPlugin = config => {
   const declared = withAndroidManifest(config, mod => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    const others = application.service?.filter(({ $ }) => $['android:name'] !== SERVICE) ?? [];
-    application.service = [...others, service];
+    const others = application.service?.filter(({ $ }) => !NAMES.includes($['android:name'])) ?? [];
+    application.service = [...others, ...SERVICES];
+    AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
     return mod;
   });
   return withDangerousMod(declared, [
@@ -46,4 +57,4 @@ const withOnDutyService: ConfigPlugin = config => {
   ]);
 };
 
-export default withOnDutyService;
+export default withServices;
