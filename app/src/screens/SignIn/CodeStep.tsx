@@ -30,9 +30,10 @@ export const CodeStep = ({ email, delivery, onBack }: CodeStepProps): ReactEleme
   };
 
   const resend = async () => {
-    await requestCode(email);
+    const answer = await requestCode(email);
     verifying.clearError();
-    toast('A new code is on its way', 'done');
+    if (answer.delivery === 'mail') toast('A new code is on its way', 'done');
+    else toast('No code was mailed. Use the one from your manager.', 'error');
   };
 
   return (
