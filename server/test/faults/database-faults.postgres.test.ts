@@ -58,6 +58,8 @@ test('a link to PostgreSQL that swallows bytes hangs neither a request nor a shu
   };
   const wing = await spawnWing({ via });
   const phone = await connectPhone(wing.server, wing.ana);
+  // With its key known, the next call goes straight to the connection that is already open.
+  await wing.home.press(wing.edith);
 
   link.swallow();
   const [eventId, list] = await Promise.all([expectOutage(wing), wing.ana.get('/alerts')]);
