@@ -75,6 +75,25 @@ describe('the dead-man notice', () => {
     expect(phone.showing()).toContainEqual(expect.stringContaining('Your duty has ended'));
     expect(phone.heard('warning')).toBe(1);
   });
+
+  it('is given to someone taken out of their only group, and not to one who left', async () => {
+    const scene = await startScene();
+    const [anas, bens] = [await scene.phoneOf(scene.ana), await scene.phoneOf(scene.ben)];
+    await bens.app.session.setDuty({ groupIds: [] });
+    const setMembers = memberIds => scene.manager.patch(`/groups/${scene.east.id}`, { memberIds });
+    await setMembers([]);
+    await scene.advance(SECOND);
+    expect([anas.heard('warning'), bens.heard('warning')]).toEqual([1, 0]);
+    expect(anas.app.notices.get().notices).toMatchObject([
+      { text: expect.stringContaining('Your duty has ended') },
+    ]);
+
+    await setMembers([scene.ana.id]);
+    await anas.app.session.setDuty({ groupIds: [scene.east.id] });
+    await scene.advance(SECOND);
+    expect(anas.app.notices.get().notices).toEqual([]);
+    expect(anas.showing()).not.toContainEqual(expect.stringContaining('Your duty has ended'));
+  });
 });
 
 describe('lost events', () => {

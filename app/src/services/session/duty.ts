@@ -22,6 +22,8 @@ export interface Duty {
   adopt(user: User): void;
 }
 
+const DUTY_ENDED = 'Your duty has ended, and calls no longer sound here. Go on duty to hear them.';
+
 const offDuty = (user: User): User => ({ ...user, onDuty: false, onCall: false, dutyGroupIds: [] });
 
 export const createDuty = ({ session, api, link, notices, now, replayQueue }: DutyParts): Duty => {
@@ -34,6 +36,11 @@ export const createDuty = ({ session, api, link, notices, now, replayQueue }: Du
     // Going off duty releases a person's alerts, so their queued closes have to arrive first.
     await replayQueue();
     if (session.get().offDutyUnsent) await put({ groupIds: [] });
+  });
+
+  session.subscribe(() => {
+    const outdated = notices.get().notices.find(({ text }) => text === DUTY_ENDED);
+    if (outdated && session.get().user?.onDuty) notices.dismiss(outdated.id);
   });
 
   return {
@@ -58,9 +65,10 @@ export const createDuty = ({ session, api, link, notices, now, replayQueue }: Du
       const { user, offDutyUnsent, cutOff } = session.get();
       const next = offDutyUnsent ? offDuty(fresh) : fresh;
       if (!user || sameJson(user, next)) return;
-      if (user.onDuty && !next.onDuty && link.get().connection !== 'online') {
+      // Going off duty on this device changes `user` first, so this was decided somewhere else.
+      if (user.onDuty && !next.onDuty) {
         session.update({ user: next, cutOff: { at: now(), cause: 'dutyEnded' } });
-        notices.add('Your duty ended while this device was away. Go on duty to receive alerts.');
+        notices.add(DUTY_ENDED);
       } else {
         session.update({ user: next, cutOff: next.onDuty ? null : cutOff });
       }
