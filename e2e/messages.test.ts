@@ -74,6 +74,25 @@ test('a message that fails says so, and Retry sends it once', async () => {
   await seeText(row, 'Delivered');
 });
 
+test('signing out asks before it discards a failed message or a draft', async () => {
+  const { home, ana } = await startWebWing();
+  const page = await signIn(home.url, ana);
+  await startText(page, 'Ben');
+  await page.route('**/messages', route => route.abort());
+  await sendText(page, 'Bring the lift');
+  await seeText(messageRow(page, 'Bring the lift'), 'Failed');
+  await composer(page).fill('And a blanket');
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Me');
+  await button(page, 'Sign out').click();
+  await seeText(page, '2 messages have not been sent');
+  await button(page, 'Stay signed in').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Discard and sign out').click();
+  await page.getByLabel('Work e-mail').waitFor();
+});
+
 test("a message stays text, shows the community's time, and is deleted from one view only", async () => {
   const { home, ana, ben } = await startWebWing({ timezone: 'Asia/Kolkata' });
   const html = '<img src=x onerror="document.title=1"><b>204</b>';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps, useConfirm, useToast } from '../../components/common';
 import { usePhone } from '../../contexts';
+import { threads } from '../../contexts/MessagesContext';
 import { useTask } from '../../utils/useTask';
 import { countOf } from '../../utils/words';
 import { useLeaveCheck } from './useLeaveCheck';
@@ -12,24 +13,37 @@ export const SignOutButton = ({ variant }: Pick<ButtonProps, 'variant'>): ReactE
   const toast = useToast();
   const { busy, run } = useTask(message => toast(message, 'error'));
 
-  const mayDiscardPending = async () => {
+  const mayDiscard = async (count: number, title: string, message: string) =>
+    count === 0 ||
+    confirm({
+      title,
+      message,
+      confirmLabel: 'Discard and sign out',
+      cancelLabel: 'Stay signed in',
+      destructive: true,
+    });
+
+  const mayDiscardPending = () => {
     const { size } = alerts.get().pending;
-    return (
-      size === 0 ||
-      confirm({
-        title: `${countOf(size, 'alert is', 'alerts are')} pending sync`,
-        message:
-          'The server has not heard what you did. Signing out now discards it, notes included.',
-        confirmLabel: 'Discard and sign out',
-        cancelLabel: 'Stay signed in',
-        destructive: true,
-      })
+    return mayDiscard(
+      size,
+      `${countOf(size, 'alert is', 'alerts are')} pending sync`,
+      'The server has not heard what you did. Signing out now discards it, notes included.',
+    );
+  };
+
+  const mayDiscardUnsent = () => {
+    const count = threads.countUnsent();
+    return mayDiscard(
+      count,
+      `${countOf(count, 'message has', 'messages have')} not been sent`,
+      'Signing out now discards your drafts and failed messages.',
     );
   };
 
   const leave = async () => {
-    if ((await mayDiscardPending()) && (await mayLeave([], 'Sign out anyway')))
-      await session.signOut();
+    const mayLose = (await mayDiscardPending()) && (await mayDiscardUnsent());
+    if (mayLose && (await mayLeave([], 'Sign out anyway'))) await session.signOut();
   };
 
   return <Button label="Sign out" variant={variant} busy={busy} onPress={() => run(leave)} />;

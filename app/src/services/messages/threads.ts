@@ -13,6 +13,8 @@ import {
 export interface Threads extends Readable<{ byId: ReadonlyMap<string, Thread> }> {
   /** Text typed and not yet sent, by conversation, so that leaving the screen loses nothing. */
   drafts: Map<string, string>;
+  /** The drafts, and the messages that have not reached the server: what signing out would lose. */
+  countUnsent(): number;
   loadNewest(conversationId: string): Promise<void>;
   loadEarlier(conversationId: string): Promise<void>;
   /** These two never reject: the message stays, marked `failed`. */
@@ -90,6 +92,9 @@ export const createThreads = ({ api, link, session, now }: Phone): Threads => {
     get: store.get,
     subscribe: store.subscribe,
     drafts,
+    countUnsent: () =>
+      [...drafts.values()].filter(text => text.trim() !== '').length +
+      [...store.get().byId.values()].flatMap(thread => thread.unsent).length,
     retry: enqueue,
     loadNewest: async id => {
       const known = threadOf(id);
