@@ -82,7 +82,7 @@ test('search is blind to case and accents, and a group is texted under its name'
   ]);
 });
 
-test("Alert Detail calls the resident's handset, where there is one", async () => {
+test("Alert Detail calls the resident's handset, where there is one, offline too", async () => {
   const { home, east, ana, edith, handset } = await startWithHandset();
   const without = await home.press(edith);
   const id = await home.press(await home.addResident(east, { room: '311', handsetId: handset.id }));
@@ -93,6 +93,8 @@ test("Alert Detail calls the resident's handset, where there is one", async () =
   await seeText(page, 'Timeline');
   expect(await button(page, "Call resident's handset").count()).toBe(0);
   await button(page, 'Back').click();
+  await home.stop();
+  await seeText(page.getByTestId('activity-strip'), 'Offline');
   await openAlert(page, id);
   await button(page, "Call resident's handset").click();
 

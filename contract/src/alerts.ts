@@ -1,4 +1,4 @@
-import type { Handset, IsoTime, User } from './records';
+import type { IsoTime, User } from './records';
 
 /** The types that a safety system can send by name. */
 export const FEED_ALERT_TYPES = [
@@ -91,7 +91,6 @@ export interface NotifiedPerson {
 export interface AlertWithHistory extends Alert {
   events: AlertEvent[];
   notified: NotifiedPerson[];
-  handset: Handset | null;
 }
 
 export interface TakeRequest {

@@ -53,7 +53,8 @@ export interface Overview {
   /** The groups this person may go on duty for: their own, or every one for a manager. */
   groups: GroupCover[];
   reasons: CloseReason[];
-  handsets: Handset[];
+  /** Each with the residents whom it reaches, so that Alert Detail can dial offline. */
+  handsets: (Handset & { residentIds: string[] })[];
   outOfService: OutOfServiceNotice[];
   /** For managers: feed trouble that has not cleared, as sentences for a banner. */
   standingTroubles: string[];

@@ -6,7 +6,6 @@ import {
   type AlertEvent,
   type AlertScope,
   type AlertWithHistory,
-  type Handset,
   type User,
 } from '@caregiver-alerts/contract';
 import { ForbiddenException, Injectable } from '@nestjs/common';
@@ -64,7 +63,6 @@ export class AlertViews {
         displayName: roster.users.get(userId)?.displayName ?? 'Former staff',
         received: alert.receivedUserIds.includes(userId),
       })),
-      handset: await this.handsetOf(alert),
     };
   }
 
@@ -81,17 +79,6 @@ export class AlertViews {
       ...event,
       at: toIso(at),
     }));
-  }
-
-  private async handsetOf({ residentId }: Alert): Promise<Handset | null> {
-    const handset = await this.database.read
-      .selectFrom('residents')
-      .innerJoin('handsets', 'handsets.id', 'residents.handsetId')
-      .selectAll('handsets')
-      .where('residents.id', '=', residentId)
-      .where('handsets.archived', '=', 0)
-      .executeTakeFirst();
-    return handset ? { ...handset, archived: false } : null;
   }
 
   private async auditView({ id: actorId, communityId }: User, subjectId: string): Promise<void> {

@@ -67,7 +67,7 @@ export class Overviews {
   private async loadLists(communityId: string): Promise<Lists> {
     const { read } = this.database;
     const isOffered = { communityId, archived: 0 } as const;
-    const [reasons, handsets, devices] = await Promise.all([
+    const [reasons, handsets, residents, devices] = await Promise.all([
       read
         .selectFrom('reasons')
         .selectAll()
@@ -80,11 +80,22 @@ export class Overviews {
         .where(is => is.and(isOffered))
         .orderBy('label')
         .execute(),
+      read
+        .selectFrom('residents')
+        .select(['id', 'handsetId'])
+        .where('communityId', '=', communityId)
+        .where('handsetId', 'is not', null)
+        .execute(),
       selectDevices(read, communityId).where('outOfServiceUntil', '>', this.clock.now()).execute(),
     ]);
+    const residentIds = new Map<string | null, string[]>(handsets.map(({ id }) => [id, []]));
+    for (const { id, handsetId } of residents) residentIds.get(handsetId)?.push(id);
     return {
       reasons: reasons.map(current),
-      handsets: handsets.map(current),
+      handsets: handsets.map(handset => ({
+        ...current(handset),
+        residentIds: residentIds.get(handset.id) ?? [],
+      })),
       outOfService: devices.map(device => ({
         deviceId: device.id,
         externalDeviceId: device.externalDeviceId,

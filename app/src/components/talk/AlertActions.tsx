@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useUser } from '../../contexts';
+import { useOverview, useUser } from '../../contexts';
 import type { AlertActionProps } from '../../screens/AlertDetail/OtherActions';
 import { Button } from '../common';
 import { useDialer } from './useDialer';
@@ -20,9 +20,10 @@ export const MessageOwner = ({ alert: { ownerId } }: AlertActionProps): ReactEle
   );
 };
 
-export const CallHandset = ({ history }: AlertActionProps): ReactElement | null => {
+export const CallHandset = ({ alert: { residentId } }: AlertActionProps): ReactElement | null => {
   const dial = useDialer();
-  const handset = history?.handset;
+  const handsets = useOverview().overview?.handsets;
+  const handset = residentId && handsets?.find(each => each.residentIds.includes(residentId));
   if (!handset) return null;
   return (
     <Button

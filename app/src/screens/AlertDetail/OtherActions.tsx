@@ -1,12 +1,10 @@
-import type { Alert, AlertWithHistory } from '@caregiver-alerts/contract';
+import type { Alert } from '@caregiver-alerts/contract';
 import type { ReactElement } from 'react';
 import { CallHandset, MessageOwner } from '../../components/talk/AlertActions';
 import { RegisterDeviceButton } from '../Admin/RegisterDeviceButton';
 
 export interface AlertActionProps {
   alert: Alert;
-  /** Null until the server has answered, as when offline. */
-  history: AlertWithHistory | null;
 }
 
 /** Each renders one `Button`, or nothing where it does not apply to the alert. */

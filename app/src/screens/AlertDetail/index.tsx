@@ -51,7 +51,7 @@ const AlertDetail = ({ alertId }: { alertId: string }): ReactElement => {
         <View style={column}>
           <AlertSummary fold={fold} />
           {isDesk && mainActions}
-          {settled && <OtherActions alert={alert} history={history} />}
+          {settled && <OtherActions alert={alert} />}
           {settled && <AlertFacts fold={fold} />}
         </View>
         <View style={column}>
