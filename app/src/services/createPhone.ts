@@ -62,6 +62,7 @@ export const createPhone = (device: Device): Phone => {
       overview.update({ overview: null });
       notices.update({ notices: [] });
       notifier.clear();
+      device.exportFiles?.erase();
       return Promise.all([cache?.clear(), byChoice && queue.discard(user.id), delivery.run()]);
     },
   });

@@ -1,5 +1,6 @@
 import { FakeAudio, LENGTH_MS, toneOf } from './fake-audio';
 import { cipher } from './fake-cipher';
+import { FakeFiles } from './fake-files';
 import { NotificationCentre } from './fake-notifee';
 
 /** Timers this short only gather bursts, so they run without the clock being moved. */
@@ -13,6 +14,7 @@ export class FakeOs {
   wakes = [];
   keychain = new Map();
   files = new Map();
+  cacheFiles = new FakeFiles();
   /** Every sound that left the speaker. */
   sounds = [];
   /** Settings pages that the app opened. */
@@ -105,6 +107,7 @@ export class FakeOs {
     return {
       os: this.name,
       cipher,
+      ...this.cacheFiles.modules(),
       notifee: this.centre.asModule(),
       Sound: this.audio.soundClass(),
       inCall: this.audio.inCallModule(),

@@ -1,9 +1,11 @@
 import notifee from '@notifee/react-native';
 import asyncStorage from '@react-native-async-storage/async-storage';
 import * as cipher from 'expo-crypto';
+import * as fileSystem from 'expo-file-system';
 import * as keepAwake from 'expo-keep-awake';
 import * as authentication from 'expo-local-authentication';
 import * as secureStore from 'expo-secure-store';
+import * as sharing from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import service from 'react-native-background-actions';
 import inCall from 'react-native-incall-manager';
@@ -25,6 +27,8 @@ export const device = createNativeDevice({
   secureStore,
   asyncStorage,
   cipher,
+  fileSystem,
+  sharing,
   appState: AppState,
   linking: Linking,
 });

@@ -2,10 +2,16 @@ import { type CallAudio, createCallAudio } from '../calls/callAudio';
 import { createNativeChecks } from '../notifications/native/checks';
 import { createNativeGateway } from '../notifications/native/gateway';
 import { encrypted } from '../storage/encrypted';
+import { createExportFiles, type ExportFiles } from '../storage/exportFiles';
 import type { NativeModules } from './nativeModules';
 import type { Device, KeyValue } from './types';
 
-export const createNativeDevice = (native: NativeModules): Device & { callAudio: CallAudio } => {
+export interface NativeDevice extends Device {
+  callAudio: CallAudio;
+  exportFiles: ExportFiles;
+}
+
+export const createNativeDevice = (native: NativeModules): NativeDevice => {
   const { secureStore, authentication, appState } = native;
   // Readable on a locked phone, for Take on a notification, and never copied to another device.
   const access = { keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -20,6 +26,7 @@ export const createNativeDevice = (native: NativeModules): Device & { callAudio:
   return {
     clock: native.clock,
     callAudio,
+    exportFiles: createExportFiles(native),
     gateway: createNativeGateway(native, callAudio),
     checks: createNativeChecks(native),
     secrets,

@@ -1,7 +1,9 @@
 import type notifee from '@notifee/react-native';
+import type * as FileSystem from 'expo-file-system';
 import type * as KeepAwake from 'expo-keep-awake';
 import type * as LocalAuthentication from 'expo-local-authentication';
 import type * as SecureStore from 'expo-secure-store';
+import type * as Sharing from 'expo-sharing';
 import type { AppState, Linking } from 'react-native';
 import type BackgroundService from 'react-native-background-actions';
 import type InCall from 'react-native-incall-manager';
@@ -25,6 +27,8 @@ export interface NativeModules {
   secureStore: typeof SecureStore;
   asyncStorage: KeyValue;
   cipher: Cipher;
+  fileSystem: typeof FileSystem;
+  sharing: typeof Sharing;
   appState: typeof AppState;
   linking: typeof Linking;
 }

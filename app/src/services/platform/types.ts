@@ -30,6 +30,8 @@ export interface Device {
   storage: KeyValue;
   /** For the last known state. Null where resident data may not be stored. */
   cache: KeyValue | null;
+  /** Missing where an export goes straight to the user's downloads. */
+  exportFiles?: { erase(): void };
   /** The server's address, where it is not a setting. */
   fixedServerUrl: string | null;
   /** Null where there is no device authentication. */
