@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { CONNECT_MS, createCalls } from '../src/services/calls/calls';
 import { dialLink } from '../src/services/calls/dialLink';
+import { createWebRtcLine } from '../src/services/calls/webRtcLine';
 import { createInbox } from '../src/services/messages/inbox';
 import { shownMessages } from '../src/services/messages/thread';
 import { createThreads } from '../src/services/messages/threads';
@@ -223,3 +224,25 @@ test.for([
   ['555-0142,7', 'tel:5550142,7'],
   ['*8#', 'tel:*8%23'],
 ])('%s is dialled as %s', ([number, link]) => expect(dialLink(number)).toBe(link));
+
+test.for(['anas', 'bens'])(
+  'a connection that WebRTC refuses to make on %s phone ends the call, and frees the microphone',
+  async side => {
+    const pair = await startPair();
+    const { anas, bens, ring } = pair;
+    let released = 0;
+    pair[side].voice.open = async () =>
+      createWebRtcLine({
+        microphone: { getTracks: () => [] },
+        createPeer: () => {
+          throw new Error('Failed to initialize PeerConnection');
+        },
+        setSpeaker: () => {},
+        release: () => released++,
+      });
+    await ring();
+    await bens.calls.accept();
+    await expect.poll(() => [anas.call()?.phase, bens.call()?.phase]).toEqual(['ended', 'ended']);
+    expect([pair[side].call().problem, released]).toEqual(['no_audio', 1]);
+  },
+);

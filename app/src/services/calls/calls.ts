@@ -138,6 +138,7 @@ export const createCalls = (phone: Phone, voice: VoiceTransport, clock: Clock): 
     startConnecting();
     if (!(await openLine(mine))) return;
     prepareLine(mine, callId);
+    if (live !== mine) return;
     link.emit('call:accept', { callId }, answer => {
       if (live === mine && 'status' in answer) finish('refused', answer.message);
     });

@@ -37,20 +37,29 @@ export const createWebRtcLine = (hardware: LineHardware): VoiceLine => {
     await Promise.allSettled(early.splice(0).map(candidate => peer.addIceCandidate(candidate)));
   };
 
+  const connect: VoiceLine['prepare'] = (iceServers, events) => {
+    const peer = hardware.createPeer({ iceServers });
+    link = { peer, events };
+    for (const track of microphone.getTracks()) peer.addTrack(track, microphone);
+    peer.onicecandidate = ({ candidate: found }) => {
+      if (!found) return;
+      const { candidate, sdpMid, sdpMLineIndex } = found;
+      link?.events.onSignal({ candidate: { candidate, sdpMid, sdpMLineIndex } });
+    };
+    peer.onconnectionstatechange = () => {
+      if (peer.connectionState === 'connected') link?.events.onConnected();
+      if (peer.connectionState === 'failed') link?.events.onFailed();
+    };
+  };
+
   return {
     prepare: (iceServers, events) => {
-      const peer = hardware.createPeer({ iceServers });
-      link = { peer, events };
-      for (const track of microphone.getTracks()) peer.addTrack(track, microphone);
-      peer.onicecandidate = ({ candidate: found }) => {
-        if (!found) return;
-        const { candidate, sdpMid, sdpMLineIndex } = found;
-        link?.events.onSignal({ candidate: { candidate, sdpMid, sdpMLineIndex } });
-      };
-      peer.onconnectionstatechange = () => {
-        if (peer.connectionState === 'connected') link?.events.onConnected();
-        if (peer.connectionState === 'failed') link?.events.onFailed();
-      };
+      try {
+        connect(iceServers, events);
+      } catch {
+        // As for a mistyped ICE server. Thrown from a socket's handler, it would end a phone's app.
+        events.onFailed();
+      }
     },
     offer: () => inTurn(peer => describe(peer, 'offer')),
     receive: signal => inTurn(peer => apply(peer, signal)),
