@@ -27,6 +27,30 @@ describe('an iPhone', () => {
     expect(audio.category).toBe('PlayAndRecord');
   });
 
+  it.for([
+    ['again', false, ['alarm']],
+    ['no more, once taken', true, []],
+  ])('plays an alarm that the end of a call cut short %s', async ([, isTaken, playing]) => {
+    const { scene, phone, call, audio } = await start('ios', { silentMode: true });
+    call.begin();
+    const id = await scene.press();
+    call.end(true);
+    if (isTaken) await scene.ben.take(id);
+    await scene.settle();
+    await scene.advance(SECOND);
+    expect([phone.os.playing, audio.output]).toEqual([playing, 'loudspeaker']);
+  });
+
+  it('adds no alarm for a call that ends between reminders', async () => {
+    const { scene, phone, call } = await start('ios');
+    call.begin();
+    await scene.press();
+    await scene.advance(10 * SECOND);
+    call.end(true);
+    await scene.advance(10 * SECOND);
+    expect(phone.heard('alarm')).toBe(1);
+  });
+
   it('is loud and awake after a call, whatever the call left behind', async () => {
     const { scene, phone, call, audio } = await start('ios', { silentMode: true });
     call.begin();

@@ -67,6 +67,11 @@ export class FakeAudio {
       stop: () => {
         this.inCall = this.forcesSpeaker = os.screenKeptOn = false;
         this.category = before;
+        // It deactivates an iPhone's audio session, which stops every player.
+        const cut = os.sounds.filter(
+          ({ stream }) => os.name === 'ios' && stream !== 'notification',
+        );
+        for (const { source } of cut) os.stopSound(source);
       },
       setForceSpeakerphoneOn: flag => {
         this.forcesSpeaker = flag === true;

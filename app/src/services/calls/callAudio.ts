@@ -1,6 +1,9 @@
 import type { NativeModules } from '../platform/nativeModules';
-import { createTimer } from '../timing';
+import { createTimer, ignore } from '../timing';
 import { holdMicrophone } from './microphoneService';
+
+/** WebRTC lets go of an iPhone's audio session on a thread of its own, after the call has ended. */
+const SETTLE_MS = 1000;
 
 /** The phone's one audio route, which a call and the alarm have to share. */
 export interface CallAudio {
@@ -11,6 +14,8 @@ export interface CallAudio {
   setSpeaker(on: boolean): void;
   /** An alarm plays wherever the call does, so the call is on the loudspeaker for this long. */
   makeWayForAlarm(ms: number): void;
+  /** The end of a call has cut an alarm short, and it can now be played again. */
+  onAlarmCut(listener: () => void): void;
 }
 
 export const createCallAudio = (native: NativeModules): CallAudio => {
@@ -25,8 +30,13 @@ export const createCallAudio = (native: NativeModules): CallAudio => {
   };
   const alarm = createTimer(clock, route);
 
+  let onAlarmCut = ignore;
+  let endedInAlarm = false;
+  const settling = createTimer(clock, () => (endedInAlarm || alarm.isSet()) && onAlarmCut());
+
   return {
     isInCall: () => call !== undefined,
+    onAlarmCut: listener => void (onAlarmCut = listener),
     begin: () => {
       if (call) return;
       inCall.start({ media: 'audio' });
@@ -40,8 +50,12 @@ export const createCallAudio = (native: NativeModules): CallAudio => {
       call?.releaseMicrophone?.();
       call = undefined;
       inCall.stop();
+      if (os !== 'ios') return;
       // Stopping lets the screen sleep, and an iPhone on duty hears alerts only while it is awake.
-      if (os === 'ios' && onDuty) inCall.setKeepScreenOn(true);
+      if (onDuty) inCall.setKeepScreenOn(true);
+      // It also deactivates the audio session, which stops every player.
+      endedInAlarm = alarm.isSet();
+      settling.set(SETTLE_MS);
     },
     setSpeaker: on => {
       if (call) call.speaker = on;

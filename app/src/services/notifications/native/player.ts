@@ -31,14 +31,24 @@ export const createPlayer = (
       if (os === 'ios' && !callAudio.isInCall()) Sound.setCategory('Playback', false);
       const sound: Sound = new Sound(toneFile(tone), Sound.MAIN_BUNDLE, error => {
         if (error) return resolve(null);
-        if (tone === 'alarm') callAudio.makeWayForAlarm(1000 * sound.getDuration());
         resolve(sound.play(() => sound.release()));
+        if (tone === 'alarm' && playing.has(tone)) {
+          callAudio.makeWayForAlarm(1000 * sound.getDuration());
+        }
       });
     });
   const stop = (tone: Tone): void => {
     void playing.get(tone)?.sound.then(sound => sound?.stop().release());
     playing.delete(tone);
   };
+
+  const restart = (tone: Tone): Promise<Sound | null> => {
+    stop(tone);
+    const sound = start(tone).catch(() => null);
+    playing.set(tone, { sound, since: clock.now() });
+    return sound;
+  };
+  callAudio.onAlarmCut(() => playing.has('alarm') && restart('alarm'));
 
   return {
     stop: tone => {
@@ -48,13 +58,9 @@ export const createPlayer = (
     play: async tone => {
       if (!INSISTENT.includes(tone)) return false;
       if (os === 'ios' && appState.currentState !== 'active') return false;
-      let current = playing.get(tone);
-      if (!current || Math.abs(clock.now() - current.since) >= TOGETHER_MS) {
-        stop(tone);
-        current = { sound: start(tone).catch(() => null), since: clock.now() };
-        playing.set(tone, current);
-      }
-      return (await current.sound) !== null;
+      const current = playing.get(tone);
+      const isTogether = current && Math.abs(clock.now() - current.since) < TOGETHER_MS;
+      return (await (isTogether ? current.sound : restart(tone))) !== null;
     },
   };
 };
