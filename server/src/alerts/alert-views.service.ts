@@ -14,10 +14,23 @@ import { AuditLog } from '../audit/audit-log';
 import type { Caller } from '../auth/access';
 import { Clock, MINUTE, toIso } from '../common/clock';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { findVisible } from './visible-alerts';
 
 /** An open Alert Detail refetches itself, and that is still one view. */
 const ONE_VIEW_MS = 5 * MINUTE;
+
+/** One statement, so that an alert that closes meanwhile is listed exactly once. */
+const selectListed = prepared((db, communityId: string, closedSince: number) => {
+  const alerts = db.selectFrom('alerts').select('alert').where('communityId', '=', communityId);
+  const latestClosed = alerts
+    .where('closedAt', '>', closedSince)
+    .orderBy('closedAt', 'desc')
+    .limit(LIMITS.closedAlertsListed);
+  return alerts
+    .where('closedAt', 'is', null)
+    .unionAll(db.selectFrom(latestClosed.as('closed')).select('alert'));
+});
 
 @Injectable()
 export class AlertViews {
@@ -33,19 +46,8 @@ export class AlertViews {
     if (scope === 'all' && user.role !== 'manager') {
       throw new ForbiddenException('Only a manager can see every alert.');
     }
-    const alerts = this.database.read
-      .selectFrom('alerts')
-      .select('alert')
-      .where('communityId', '=', user.communityId);
-    const latestClosed = alerts
-      .where('closedAt', '>', this.clock.now() - CLOSED_ALERT_WINDOW_MS)
-      .orderBy('closedAt', 'desc')
-      .limit(LIMITS.closedAlertsListed);
-    // One statement, so that an alert that closes meanwhile is listed exactly once.
-    const rows = await alerts
-      .where('closedAt', 'is', null)
-      .unionAll(this.database.read.selectFrom(latestClosed.as('closed')).select('alert'))
-      .execute();
+    const closedSince = this.clock.now() - CLOSED_ALERT_WINDOW_MS;
+    const { rows } = await selectListed(this.database.read, user.communityId, closedSince);
     return rows
       .map((row): Alert => JSON.parse(row.alert))
       .filter(alert => scope === 'all' || isInMyGroups(alert, user))

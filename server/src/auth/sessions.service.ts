@@ -2,6 +2,7 @@ import { Injectable, UnauthorizedException } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
 import { hashSecret, newSecret } from '../common/secrets';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import type { Queries } from '../database/schema';
 import { Rosters } from '../roster/rosters.service';
 import type { Caller } from './access';
@@ -9,6 +10,15 @@ import type { Caller } from './access';
 const UNUSED_LIFETIME = 14 * DAY;
 
 const signedOut = (): Error => new UnauthorizedException('You are signed out. Sign in again.');
+
+const selectSession = prepared((db, tokenHash: string) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .innerJoin('communities', 'communities.id', 'users.communityId')
+    .select(['userId', 'expiresAt', 'communityId', 'revision', 'presenceRevision'])
+    .where('tokenHash', '=', tokenHash),
+);
 
 @Injectable()
 export class Sessions {
@@ -47,13 +57,7 @@ export class Sessions {
     if (typeof token !== 'string') throw signedOut();
     const tokenHash = hashSecret(token);
     const now = this.clock.now();
-    const session = await this.database.read
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .innerJoin('communities', 'communities.id', 'users.communityId')
-      .select(['userId', 'expiresAt', 'communityId', 'revision', 'presenceRevision'])
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
+    const [session] = (await selectSession(this.database.read, tokenHash)).rows;
     if (!session || session.expiresAt <= now) throw signedOut();
 
     const roster = await this.rosters.at(this.database.read, session);

@@ -1,12 +1,11 @@
 import { inChunks } from '../database/batches';
+import { prepared } from '../database/prepared';
 import type { Queries, Schema } from '../database/schema';
-import type { AlertRecord, TimelineEntry } from '../rules/world';
+import type { AlertRecord } from '../rules/world';
 
-export const RECORD_COLUMNS = ['alert', 'tracking', 'dueAt'] as const;
+const RECORD_COLUMNS = ['alert', 'tracking', 'dueAt'] as const;
 
-export const toRecord = (
-  row: Pick<Schema['alerts'], (typeof RECORD_COLUMNS)[number]>,
-): AlertRecord => ({
+const toRecord = (row: Pick<Schema['alerts'], (typeof RECORD_COLUMNS)[number]>): AlertRecord => ({
   alert: JSON.parse(row.alert),
   tracking: JSON.parse(row.tracking),
   dueAt: row.dueAt,
@@ -23,6 +22,32 @@ const toRow = ({ alert, tracking, dueAt }: AlertRecord): Schema['alerts'] => ({
   tracking: JSON.stringify(tracking),
 });
 
+const selectOpen = prepared((db, communityId: string) =>
+  db
+    .selectFrom('alerts')
+    .select(RECORD_COLUMNS)
+    .where('communityId', '=', communityId)
+    .where('closedAt', 'is', null),
+);
+
+const upsertAlerts = prepared((trx, rows: Schema['alerts'][]) =>
+  trx
+    .insertInto('alerts')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(({ ref }) => ({
+        closedAt: ref('excluded.closedAt'),
+        dueAt: ref('excluded.dueAt'),
+        alert: ref('excluded.alert'),
+        tracking: ref('excluded.tracking'),
+      })),
+    ),
+);
+
+const insertEvents = prepared((trx, rows: Schema['alertEvents'][]) =>
+  trx.insertInto('alertEvents').values(rows),
+);
+
 /** The caller checks that each is of the right community. */
 export const findByIds = async (db: Queries, ids: string[]): Promise<AlertRecord[]> => {
   const records: AlertRecord[] = [];
@@ -37,14 +62,14 @@ export const findByIds = async (db: Queries, ids: string[]): Promise<AlertRecord
   return records;
 };
 
-export const findOpen = async (db: Queries, communityId: string): Promise<AlertRecord[]> => {
-  const rows = await db
-    .selectFrom('alerts')
-    .select(RECORD_COLUMNS)
-    .where('communityId', '=', communityId)
-    .where('closedAt', 'is', null)
-    .execute();
-  return rows.map(toRecord);
+/** With `userIds`, only those that name one of these people, which spares parsing the rest. */
+export const findOpen = async (
+  db: Queries,
+  communityId: string,
+  userIds?: string[],
+): Promise<AlertRecord[]> => {
+  const { rows } = await selectOpen(db, communityId);
+  return rows.filter(row => userIds?.some(id => row.alert.includes(id)) ?? true).map(toRecord);
 };
 
 export const findDue = async (db: Queries, now: number, limit: number): Promise<AlertRecord[]> => {
@@ -59,26 +84,12 @@ export const findDue = async (db: Queries, now: number, limit: number): Promise<
 };
 
 export const saveRecords = async (trx: Queries, records: AlertRecord[]): Promise<void> => {
-  for (const chunk of inChunks(records)) {
-    await trx
-      .insertInto('alerts')
-      .values(chunk.map(toRow))
-      .onConflict(conflict =>
-        conflict.column('id').doUpdateSet(({ ref }) => ({
-          closedAt: ref('excluded.closedAt'),
-          dueAt: ref('excluded.dueAt'),
-          alert: ref('excluded.alert'),
-          tracking: ref('excluded.tracking'),
-        })),
-      )
-      .execute();
-  }
+  for (const chunk of inChunks(records)) await upsertAlerts(trx, chunk.map(toRow));
 };
 
 export const saveEntries = async (
   trx: Queries,
-  entries: (TimelineEntry & { alertId: string })[],
+  entries: Schema['alertEvents'][],
 ): Promise<void> => {
-  for (const chunk of inChunks(entries))
-    await trx.insertInto('alertEvents').values(chunk).execute();
+  for (const chunk of inChunks(entries)) await insertEvents(trx, chunk);
 };

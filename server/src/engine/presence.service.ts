@@ -3,12 +3,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gathering, inChunks } from '../database/batches';
 import { toFlag, type Schema } from '../database/schema';
 import { Realtime, type Phone } from '../realtime/realtime.service';
+import { findOpen } from './alert-store';
 import { syncDutyDeadlines } from './duty-store';
 import { Engine } from './engine.service';
 import type { Ledger } from './ledger';
 
 /** Lets a wave of reconnecting phones share a few commits. */
 const GATHER_MS = 50;
+
+type Change = [userId: string, communityId: string];
 
 /** Keeps the `presence` table true to this server's sockets, so every server knows who is connected. */
 @Injectable()
@@ -67,11 +70,11 @@ export class Presence {
     const rows = await ledger.trx
       .deleteFrom('presence')
       .where('serverId', 'in', serverIds)
-      .returning('communityId')
+      .returning(['userId', 'communityId'])
       .execute();
     await this.actOn(
       ledger,
-      rows.map(row => row.communityId),
+      rows.map(row => [row.userId, row.communityId]),
     );
   }
 
@@ -84,10 +87,7 @@ export class Presence {
     return this.save();
   }
 
-  private async store(
-    ledger: Ledger,
-    changes: [userId: string, communityId: string][],
-  ): Promise<void> {
+  private async store(ledger: Ledger, changes: Change[]): Promise<void> {
     const { serverId } = this;
     for (const chunk of inChunks(changes)) {
       await ledger.trx
@@ -108,17 +108,16 @@ export class Presence {
       });
       if (rows.length > 0) await ledger.trx.insertInto('presence').values(rows).execute();
     }
-    await this.actOn(
-      ledger,
-      changes.map(([, communityId]) => communityId),
-    );
+    await this.actOn(ledger, changes);
   }
 
-  private async actOn(ledger: Ledger, communityIds: string[]): Promise<void> {
-    for (const communityId of new Set(communityIds)) {
+  private async actOn(ledger: Ledger, changes: Change[]): Promise<void> {
+    for (const communityId of new Set(changes.map(([, id]) => id))) {
+      const userIds = changes.filter(([, id]) => id === communityId).map(([userId]) => userId);
       const world = await ledger.revise(communityId, 'presenceRevision');
       await syncDutyDeadlines(ledger.trx, world);
-      await ledger.reviewOpenAlerts(communityId);
+      for (const record of await findOpen(ledger.trx, communityId, userIds))
+        await ledger.review(record);
       ledger.afterCommit(() => this.realtime.send([...world.staff.managerIds], 'overview:changed'));
     }
   }

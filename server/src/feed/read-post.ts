@@ -59,6 +59,7 @@ export const readPost = (text: string): FeedPost => {
 const EPOCH_SECONDS = /^\d{9,10}(\.\d+)?$/;
 const EPOCH_MILLISECONDS = /^\d{12,13}(\.\d+)?$/;
 const DATE_AND_TIME = /^\d{4}-?\d\d-?\d\d[T ]\d/i;
+const WITH_OFFSET = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 /** Gives the sender's time in UTC where it is understood, and otherwise its own text. */
 export const readOccurredAt = (text: string | null, zone: string): string | null => {
@@ -67,10 +68,7 @@ export const readOccurredAt = (text: string | null, zone: string): string | null
   if (EPOCH_MILLISECONDS.test(text)) return new Date(Number(text)).toISOString();
   if (!DATE_AND_TIME.test(text)) return text;
   const iso = text.toUpperCase().replace(' ', 'T');
-  // Working out a zone's offset is slow, and needless for a time that is in UTC.
-  return (
-    DateTime.fromISO(iso, { zone: iso.endsWith('Z') ? 'utc' : zone })
-      .toUTC()
-      .toISO() ?? text
-  );
+  // Luxon is slow, and only a time with no offset needs it.
+  const time = WITH_OFFSET.test(iso) ? new Date(iso) : DateTime.fromISO(iso, { zone }).toJSDate();
+  return time.toJSON() ?? text;
 };

@@ -1,6 +1,7 @@
 import type { Alert } from '@caregiver-alerts/contract';
 import { sql } from 'kysely';
 import { deviceKeyOf } from '../common/match-keys';
+import { prepared } from '../database/prepared';
 import type { Queries } from '../database/schema';
 
 export interface SeenEvent {
@@ -9,13 +10,8 @@ export interface SeenEvent {
   deviceKey: string;
 }
 
-/** Which of these event ids have been posted before, whether or not they raised an alert. */
-export const findSeenEvents = async (
-  db: Queries,
-  communityId: string,
-  eventIds: string[],
-): Promise<Map<string, SeenEvent>> => {
-  const rows = await db
+const selectSeen = prepared((db, communityId: string, eventIds: string[]) =>
+  db
     .selectFrom('alerts')
     .select(['sourceEventId', 'alert', sql<string | null>`null`.as('externalDeviceId')])
     .where('communityId', '=', communityId)
@@ -26,8 +22,16 @@ export const findSeenEvents = async (
         .select(['sourceEventId', sql<string>`''`.as('alert'), 'externalDeviceId'])
         .where('communityId', '=', communityId)
         .where('sourceEventId', 'in', eventIds),
-    )
-    .execute();
+    ),
+);
+
+/** Which of these event ids have been posted before, whether or not they raised an alert. */
+export const findSeenEvents = async (
+  db: Queries,
+  communityId: string,
+  eventIds: string[],
+): Promise<Map<string, SeenEvent>> => {
+  const { rows } = await selectSeen(db, communityId, eventIds);
   return new Map(
     rows.map(row => {
       const alert: Alert | undefined = row.alert ? JSON.parse(row.alert) : undefined;

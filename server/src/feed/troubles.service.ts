@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { v7 as timeOrderedId } from 'uuid';
 import { HOUR } from '../common/clock';
+import { prepared } from '../database/prepared';
 import type { Ledger } from '../engine/ledger';
 import { Realtime } from '../realtime/realtime.service';
 import { raise, type Place } from '../rules/raise';
@@ -18,6 +19,15 @@ export interface Trouble {
 
 export const silenceOf = (keyId: string): string => `silent:${keyId}`;
 export const refusalsOf = (keyId: string): string => `refused:${keyId}`;
+
+const clearCauses = prepared((trx, communityId: string, causes: string[]) =>
+  trx
+    .updateTable('troubles')
+    .set({ standsUntil: 0 })
+    .where('communityId', '=', communityId)
+    .where('cause', 'in', causes)
+    .where('standsUntil', '>', 0),
+);
 
 /** The system reports its own trouble as an alert, through the same engine. */
 @Injectable()
@@ -59,14 +69,8 @@ export class Troubles {
   }
 
   async clear(ledger: Ledger, communityId: string, causes: string[]): Promise<void> {
-    const { numUpdatedRows } = await ledger.trx
-      .updateTable('troubles')
-      .set({ standsUntil: 0 })
-      .where('communityId', '=', communityId)
-      .where('cause', 'in', causes)
-      .where('standsUntil', '>', 0)
-      .executeTakeFirst();
-    if (numUpdatedRows > 0) await this.refreshBanner(ledger, communityId);
+    const { numAffectedRows } = await clearCauses(ledger.trx, communityId, causes);
+    if (numAffectedRows) await this.refreshBanner(ledger, communityId);
   }
 
   private async refreshBanner(ledger: Ledger, communityId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { SECOND } from '../common/clock';
+import { prepared } from '../database/prepared';
 import { Deadlines } from '../engine/deadlines.service';
 import { Engine } from '../engine/engine.service';
 import type { Ledger } from '../engine/ledger';
@@ -8,6 +9,14 @@ import { keyRefused, type Sender } from './feed-senders.service';
 import { refusalsOf, silenceOf, Troubles } from './troubles.service';
 
 const RECHECK_MS = 30 * SECOND;
+
+const putOffSilence = prepared((trx, keyId: string, silenceDueAt: number) =>
+  trx
+    .updateTable('feedKeys')
+    .set({ silenceDueAt })
+    .where('id', '=', keyId)
+    .where('silenceDueAt', 'is not', null),
+);
 
 /** Notices when a safety system that sends heartbeats falls silent. */
 @Injectable()
@@ -35,12 +44,7 @@ export class Watchdog {
 
   /** A call that we understood shows that its sender is alive and well. */
   async noteCall(ledger: Ledger, { keyId, communityId }: Sender): Promise<void> {
-    await ledger.trx
-      .updateTable('feedKeys')
-      .set({ silenceDueAt: ledger.now + FEED_SILENCE_MS })
-      .where('id', '=', keyId)
-      .where('silenceDueAt', 'is not', null)
-      .execute();
+    await putOffSilence(ledger.trx, keyId, ledger.now + FEED_SILENCE_MS);
     await this.troubles.clear(ledger, communityId, [silenceOf(keyId), refusalsOf(keyId)]);
   }
 

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { prepared } from '../database/prepared';
 import type { Queries } from '../database/schema';
 import type { Connected } from '../rules/world';
 import { RevisionCache } from './revision-cache';
@@ -9,6 +10,13 @@ export interface Revisions {
   revision: string;
   presenceRevision: string;
 }
+
+const selectRevisions = prepared((db, communityId: string) =>
+  db
+    .selectFrom('communities')
+    .select(['id as communityId', 'revision', 'presenceRevision'])
+    .where('id', '=', communityId),
+);
 
 const loadConnected = async (db: Queries, communityId: string): Promise<Connected> => {
   const rows = await db
@@ -26,12 +34,10 @@ export class Rosters {
   private readonly rosters = new RevisionCache<Roster>();
   private readonly presence = new RevisionCache<Connected>();
 
-  revisionsOf(db: Queries, communityId: string): Promise<Revisions> {
-    return db
-      .selectFrom('communities')
-      .select(['id as communityId', 'revision', 'presenceRevision'])
-      .where('id', '=', communityId)
-      .executeTakeFirstOrThrow();
+  async revisionsOf(db: Queries, communityId: string): Promise<Revisions> {
+    const [revisions] = (await selectRevisions(db, communityId)).rows;
+    if (!revisions) throw new Error(`There is no community ${communityId}.`);
+    return revisions;
   }
 
   async current(db: Queries, communityId: string): Promise<Roster> {

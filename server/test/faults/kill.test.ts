@@ -1,8 +1,7 @@
-import { expect, inject, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { postCall, spawnWing, startBurst } from '../support/server-process';
 
-// PostgreSQL's files are not the killed process's, so fewer kills show as much.
-const KILLS = inject('postgresUrl') ? 5 : 20;
+const KILLS = 20;
 
 test(
   `SIGKILL in mid-burst, ${KILLS} times, loses no acknowledged alert and doubles none`,
