@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../config/theme';
 import { useLock } from '../../contexts';
@@ -27,7 +27,11 @@ export const AppFrame = ({ children }: { children: ReactNode }): ReactElement =>
           {signedIn ? <ActivityStrip /> : <View style={{ height: top }} />}
           <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
             {/* Hidden, not unmounted, so that a half-typed note outlives the lock. */}
-            <View style={locked ? styles.hidden : styles.fill}>
+            <View
+              collapsable={false}
+              aria-hidden={locked}
+              style={locked ? styles.hidden : styles.fill}
+            >
               <CallAway />
               <NoticeStack />
               <CrashGuard>{children}</CrashGuard>
@@ -47,5 +51,9 @@ export const AppFrame = ({ children }: { children: ReactNode }): ReactElement =>
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS `display: 'none'` destroys the native views, and the navigation stack with them.
+  hidden:
+    Platform.OS === 'ios'
+      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });
