@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../server/test/support/test-server';
 import {
+  DESK,
   FOR_BROWSERS,
   button,
   enterCode,
+  expectAccessible,
   goOnDuty,
   openPhone,
   openTab,
@@ -52,6 +54,8 @@ test('the last person on duty for a group is warned, on going off duty and on si
   await seeText(page, 'You are the last one on duty for East');
   await button(page, 'Stay on duty').click();
   await button(page, /Change duty/).click();
+  await button(page, 'Save duty').waitFor();
+  await expectAccessible(page, 'Duty, from Me');
   await button(page, 'Go off duty').click();
   await seeText(page, 'You are the last one on duty for East');
   expect(await isOnDuty()).toBe(true);
@@ -80,6 +84,21 @@ test('a group is told on Activity that one of its devices is out of service', as
     outOfServiceUntil: home.clock.now() + 3_600_000,
   });
   await seeText(page, /Room 204: out of service until \d+:\d\d [AP]M/);
+});
+
+test('many devices out of service leave a call in view on the desk', async () => {
+  const { home, east, ana, edith } = await startWebWing();
+  for (let room = 301; room <= 310; room++) {
+    const { device } = await home.addResident(east, { room: `${room}` });
+    await home.update('devices', device.id, { outOfServiceUntil: home.clock.now() + 3_600_000 });
+  }
+  const page = await signIn(home.url, ana, { viewport: DESK });
+  await home.press(edith);
+
+  await seeText(page, '10 devices are out of service');
+  await seeText(page, /Room 310 until \d+:\d\d [AP]M/);
+  const take = await button(page, 'Take Room 204').boundingBox();
+  expect(take.y).toBeLessThan(DESK.height / 2);
 });
 
 test('feed trouble stays as a banner for a manager after its alert is closed', async () => {

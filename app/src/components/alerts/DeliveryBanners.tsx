@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useConnection, useReadiness } from '../../contexts';
+import { useConnection, useReadiness, useUser } from '../../contexts';
 import { Banner } from '../common';
 
 export const OfflineBanner = (): ReactElement | null =>
@@ -20,3 +20,14 @@ export const CannotSoundBanner = (): ReactElement | null => {
     />
   );
 };
+
+export const OffDutyBanner = ({ onGoOnDuty }: { onGoOnDuty?: () => void }): ReactElement | null =>
+  useUser().onDuty ? null : (
+    <Banner
+      tone="navy"
+      icon="bell-off"
+      title="You are off duty"
+      detail="Calls do not sound here."
+      action={onGoOnDuty && { label: 'Go on duty', onPress: onGoOnDuty }}
+    />
+  );

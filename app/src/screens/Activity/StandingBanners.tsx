@@ -1,7 +1,11 @@
-import type { GroupCover } from '@caregiver-alerts/contract';
+import type { GroupCover, OutOfServiceNotice, Overview } from '@caregiver-alerts/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CannotSoundBanner, OfflineBanner } from '../../components/alerts/DeliveryBanners';
+import {
+  CannotSoundBanner,
+  OffDutyBanner,
+  OfflineBanner,
+} from '../../components/alerts/DeliveryBanners';
 import { Banner } from '../../components/common';
 import { useConnection, useNow, useOverview, useUser } from '../../contexts';
 import { placeOf } from '../../utils/place';
@@ -32,41 +36,41 @@ const CoverBanner = ({ groups }: { groups: GroupCover[] }): ReactElement | null 
   );
 };
 
+/** One banner for them all, since a banner each would push the calls off the screen. */
+const OutOfServiceBanner = ({ overview }: { overview: Overview }): ReactElement | null => {
+  const now = useNow();
+  const notices = overview.outOfService.filter(({ until }) => Date.parse(until) > now);
+  const [first, second] = notices;
+  if (!first) return null;
+  const ending = ({ until }: OutOfServiceNotice) => formatClock(until, overview.community.timezone);
+  const words = second
+    ? {
+        title: `${notices.length} devices are out of service. Check in person.`,
+        detail: notices.map(notice => `${placeOf(notice)} until ${ending(notice)}`).join(' · '),
+      }
+    : {
+        title: `${placeOf(first)}: out of service until ${ending(first)}`,
+        detail: `Device ${first.externalDeviceId} raises no alert. Check in person.`,
+      };
+  return <Banner tone="amber" icon="wrench" {...words} />;
+};
+
 /** Everything that could keep a call from being heard, worst first. */
 export const StandingBanners = (): ReactElement => {
   const navigation = useNavigation();
   const { overview } = useOverview();
   const online = useConnection() === 'online';
   const user = useUser();
-  const now = useNow();
   return (
     <>
       <OfflineBanner />
       <CannotSoundBanner />
-      {!user.onDuty && (
-        <Banner
-          tone="navy"
-          icon="bell-off"
-          title="You are off duty"
-          detail="Calls do not sound here."
-          action={{ label: 'Go on duty', onPress: () => navigation.navigate('Duty') }}
-        />
-      )}
+      <OffDutyBanner onGoOnDuty={() => navigation.navigate('Duty')} />
       {overview?.standingTroubles.map(trouble => (
         <Banner key={trouble} icon="alert" title={trouble} />
       ))}
       {online && overview && user.role === 'manager' && <CoverBanner groups={overview.groups} />}
-      {overview?.outOfService
-        .filter(({ until }) => Date.parse(until) > now)
-        .map(notice => (
-          <Banner
-            key={notice.deviceId}
-            tone="amber"
-            icon="wrench"
-            title={`${placeOf(notice)}: out of service until ${formatClock(notice.until, overview.community.timezone)}`}
-            detail={`Device ${notice.externalDeviceId} raises no alert. Check in person.`}
-          />
-        ))}
+      {overview && <OutOfServiceBanner overview={overview} />}
     </>
   );
 };
