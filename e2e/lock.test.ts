@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { button, expectAccessible, seeText, signIn, startWebWing } from './support';
+import { button, expectAccessible, openAlert, seeText, signIn, startWebWing } from './support';
 
 test('the lock hides names, still shows room and type, allows Take, and keeps typed notes', async () => {
   const { home, east, edith, ana } = await startWebWing();
@@ -27,4 +27,35 @@ test('the lock hides names, still shows room and type, allows Take, and keeps ty
   await button(page, 'Show names').click();
   await seeText(page, 'Edith Quillfeather');
   expect(await page.getByLabel('Notes').inputValue()).toBe('Edith slipped');
+});
+
+test("a call from outside the resident's room says where, in its summary and on the lock", async () => {
+  const { home, edith, ana } = await startWebWing();
+  const garden = await home.insert('locations', { label: 'Rose garden', kind: 'outdoor' });
+  await home.addDevice('cord-garden', garden.id, edith.id);
+  const id = await home.press({ deviceId: 'cord-garden' }, { type: 'Edith wandering' });
+  const page = await signIn(home.url, ana, { prepare: phone => phone.clock.install() });
+  await seeText(page, 'Rose garden · Sent as “Edith wandering”');
+  await openAlert(page, id);
+  await seeText(page.getByTestId('alert-summary'), 'Rose garden');
+
+  await page.clock.fastForward('15:30');
+  await seeText(page.getByTestId('lock-screen'), 'Rose garden');
+  expect(await page.locator('body').innerText()).not.toContain('Edith');
+});
+
+test('the lock says when duty has ended, and claims no quiet before a list has come', async () => {
+  const { home, east, ana, manager } = await startWebWing();
+  const page = await signIn(home.url, ana, { prepare: phone => phone.clock.install() });
+  await page.route('**/alerts', route => route.abort());
+  await page.reload();
+  await page.getByTestId('activity-strip').waitFor();
+  await page.clock.fastForward('15:30');
+  const lock = page.getByTestId('lock-screen');
+  await seeText(lock, 'Alerts cannot be loaded');
+
+  await page.unroute('**/alerts');
+  await manager.patch(`/groups/${east.id}`, { memberIds: [] });
+  await seeText(lock, 'You are off duty');
+  await seeText(lock, 'No active alerts.');
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../config/theme';
 import { usePendingSync, useUser } from '../../contexts';
 import { rootNavigation } from '../../navigation/container';
+import { detailOf } from '../../utils/alertDetail';
 import { type Fold, otherPressIds } from '../../utils/foldAlerts';
 import { placeOf, spotOf } from '../../utils/place';
 import { useAge } from '../../utils/useAge';
@@ -22,7 +23,7 @@ export type RowFit = 'roomy' | 'compact' | 'stacked';
 
 interface AlertRowProps {
   fold: Fold;
-  /** For the lock screen: room and type only, and no way into the rest of the app. */
+  /** For the lock screen: where and what only, and no way into the rest of the app. */
   concealed?: boolean;
   fit: RowFit;
   onTakePressed: () => void;
@@ -49,7 +50,7 @@ const Row = ({ fold, concealed, fit, onTakePressed }: AlertRowProps): ReactEleme
   const { tone, stripe } = STATE_LOOKS[alert.state];
   const place = placeOf(alert);
   const closed = alert.state === 'closed';
-  const aside = [spotOf(alert), alert.detail].filter(Boolean).join(' · ');
+  const aside = [spotOf(alert), !concealed && detailOf(alert)].filter(Boolean).join(' · ');
   const stacked = fit === 'stacked';
   const Body = concealed ? View : Touchable;
   const open = () => rootNavigation.navigate('AlertDetail', { alertId: alert.id });
@@ -76,7 +77,7 @@ const Row = ({ fold, concealed, fit, onTakePressed }: AlertRowProps): ReactEleme
               {alert.residentName}
             </AppText>
           )}
-          {!concealed && !!aside && (
+          {!!aside && (
             <AppText variant="small" color="muted" numberOfLines={3}>
               {aside}
             </AppText>

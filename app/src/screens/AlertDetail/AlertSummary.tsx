@@ -7,8 +7,9 @@ import { AlertTags, PressCount } from '../../components/alerts/AlertTags';
 import { AppText, Card, IconDisc, Tag } from '../../components/common';
 import { spacing, tones } from '../../config/theme';
 import { usePendingSync } from '../../contexts';
+import { detailOf } from '../../utils/alertDetail';
 import type { Fold } from '../../utils/foldAlerts';
-import { placeOf } from '../../utils/place';
+import { placeOf, spotOf } from '../../utils/place';
 import { useAge } from '../../utils/useAge';
 
 const LONG_PLACE = 14;
@@ -27,10 +28,11 @@ export const AlertSummary = ({ fold, brief }: AlertSummaryProps): ReactElement =
   const { word, icon, tone } = STATE_LOOKS[alert.state];
   const { ink, tint } = tones[tone];
   const place = placeOf(alert);
+  const spot = spotOf(alert);
   return (
     <Card flush testID="alert-summary">
       <View style={[styles.band, { backgroundColor: tint }]}>
-        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={40} filled />
+        <IconDisc name={TYPE_ICONS[alert.type]} tone={tone} size={32} filled />
         <View style={styles.type}>
           <AppText variant="strong" style={{ color: ink }}>
             {ALERT_TYPE_LABELS[alert.type]}
@@ -43,12 +45,15 @@ export const AlertSummary = ({ fold, brief }: AlertSummaryProps): ReactElement =
       </View>
       <View style={styles.body}>
         <AppText variant={brief || place.length > LONG_PLACE ? 'room' : 'display'}>{place}</AppText>
+        {!brief && !!spot && (
+          <AppText variant="strong" style={{ color: ink }}>
+            {spot}
+          </AppText>
+        )}
         {!!alert.residentName && (
           <AppText variant={brief ? 'body' : 'heading'}>{alert.residentName}</AppText>
         )}
-        {!!alert.detail && (
-          <AppText>{alert.type === 'other' ? `Sent as “${alert.detail}”` : alert.detail}</AppText>
-        )}
+        {!!alert.detail && <AppText>{detailOf(alert)}</AppText>}
         {!brief && alert.state !== 'untaken' && <AlertStatus alert={alert} />}
         <View style={styles.tags}>
           {!brief && alert.careNoteFlag && (
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

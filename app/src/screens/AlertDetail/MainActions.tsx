@@ -1,3 +1,4 @@
+import type { Alert, User } from '@caregiver-alerts/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +17,11 @@ const PENDING_WORDS = {
   },
 };
 
+export const mayActOn = ({ state, ownerId }: Alert, user: User): boolean =>
+  state === 'untaken' || (state === 'taken' && (ownerId === user.id || user.role === 'manager'));
+
 /** Take, or for the owner and managers Close and Release. Each covers every press shown. */
-export const MainActions = ({ fold }: { fold: Fold }): ReactElement | null => {
+export const MainActions = ({ fold }: { fold: Fold }): ReactElement => {
   const [alert] = fold;
   const navigation = useNavigation();
   const user = useUser();
@@ -31,7 +35,6 @@ export const MainActions = ({ fold }: { fold: Fold }): ReactElement | null => {
 
   if (pending) return <Banner tone="navy" icon="cloud-sync" {...PENDING_WORDS[pending]} />;
   if (alert.state === 'untaken') return <TakeButton fold={fold} />;
-  if (alert.state === 'closed' || (!isMine && user.role !== 'manager')) return null;
 
   const askToRelease = async () => {
     const sure = await confirm({

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/alerts/DeliveryBanners';
 import { AppText, EmptyState, Loading, Screen } from '../../components/common';
 import { sizes, spacing } from '../../config/theme';
-import { useAlerts, useConnection } from '../../contexts';
+import { useAlerts, useConnection, useUser } from '../../contexts';
 import type { RootScreenProps } from '../../navigation/routes';
 import { foldAround } from '../../utils/foldAlerts';
 import { useIsDesk } from '../../utils/useIsDesk';
 import { AlertFacts } from './AlertFacts';
 import { AlertSummary } from './AlertSummary';
-import { MainActions } from './MainActions';
+import { MainActions, mayActOn } from './MainActions';
 import { NotifiedPeople } from './NotifiedPeople';
 import { OtherActions } from './OtherActions';
 import { Timeline } from './Timeline';
@@ -18,6 +18,7 @@ import { useAlertHistory } from './useAlertHistory';
 const AlertDetail = ({ alertId }: { alertId: string }): ReactElement => {
   const isDesk = useIsDesk();
   const offline = useConnection() === 'offline';
+  const user = useUser();
   const { alerts, pending } = useAlerts();
   const { alert, history, error } = useAlertHistory(alertId);
   // The summary and Take answer the tap; the rest follows a frame later.
@@ -37,14 +38,14 @@ const AlertDetail = ({ alertId }: { alertId: string }): ReactElement => {
   }
 
   const fold = foldAround(alert, alerts, pending);
-  const mainActions = <MainActions fold={fold} />;
+  const mainActions = mayActOn(alert, user) && <MainActions fold={fold} />;
   const column = [styles.stack, isDesk && styles.half];
   return (
     <Screen
       title="Alert"
       back
       maxWidth={isDesk ? sizes.desk : sizes.column}
-      footer={!isDesk && alert.state !== 'closed' && mainActions}
+      footer={!isDesk && mainActions}
     >
       <OfflineBanner />
       <View style={[styles.stack, isDesk && styles.sideBySide]}>

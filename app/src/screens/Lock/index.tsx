@@ -2,11 +2,16 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertList } from '../../components/alerts/AlertList';
-import { CannotSoundBanner, OfflineBanner } from '../../components/alerts/DeliveryBanners';
-import { AppText, Button, EmptyState, IconDisc } from '../../components/common';
+import {
+  CannotSoundBanner,
+  OffDutyBanner,
+  OfflineBanner,
+} from '../../components/alerts/DeliveryBanners';
+import { AppText, Button, IconDisc } from '../../components/common';
 import { sizes, spacing } from '../../config/theme';
 import { useAlerts, useLock } from '../../contexts';
 import { foldAlerts } from '../../utils/foldAlerts';
+import { AllQuiet } from '../Activity/AllQuiet';
 
 const OPEN_STATES = ['untaken', 'taken'] as const;
 
@@ -14,7 +19,7 @@ const OPEN_STATES = ['untaken', 'taken'] as const;
 export const LockScreen = (): ReactElement => {
   const { bottom } = useSafeAreaInsets();
   const { authenticates, unlock } = useLock();
-  const { alerts, pending } = useAlerts();
+  const { alerts, pending, loaded } = useAlerts();
   const sections = useMemo(() => foldAlerts(alerts, pending), [alerts, pending]);
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -40,9 +45,10 @@ export const LockScreen = (): ReactElement => {
             </View>
             <OfflineBanner />
             <CannotSoundBanner />
+            <OffDutyBanner />
           </View>
         }
-        ListEmptyComponent={<EmptyState icon="bell-check" title="No active alerts." />}
+        ListEmptyComponent={<AllQuiet loaded={loaded} />}
       />
       <Button
         label={authenticates ? 'Unlock' : 'Show names'}
