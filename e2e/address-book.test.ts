@@ -46,6 +46,7 @@ test('with the microphone denied and the server gone, handsets and emergency sti
 
   await button(page, 'Call Ben: Microphone access needed').click();
   await seeText(page.getByTestId('call-screen'), 'Microphone access needed');
+  await expectAccessible(page, 'a call that failed');
   await button(page, 'Close').click();
   await expectAccessible(page, 'Address Book with no microphone');
 

@@ -210,6 +210,9 @@ test('axe finds nothing serious on any Admin screen', async () => {
       await page.getByRole('button').last().click();
       await scan(`Edit ${noun}`);
       await backTo(page, title);
+      await button(page, `Add a ${noun}`).click();
+      await scan(`New ${noun}`);
+      await backTo(page, title);
     });
 
   await openAdmin(page);

@@ -25,6 +25,7 @@ test('8: a text to two caregivers makes a group conversation, and both receive i
   const [anas, bens] = [await signIn(home.url, ana), await signIn(home.url, ben)];
   await openTab(anas, 'Messages');
   await seeText(anas, 'No messages yet');
+  await expectAccessible(anas, 'an empty Messages');
   await button(anas, 'New').click();
   await anas.getByRole('heading', { name: 'Address Book' }).waitFor();
 
@@ -57,6 +58,7 @@ test('a message that fails says so, and Retry sends it once', async () => {
   const row = messageRow(page, 'Bring the lift');
   await seeText(row, 'Failed');
   await seeText(row, 'The server cannot be reached');
+  await expectAccessible(page, 'a failed message');
   await button(page, 'Back').click();
   await seeText(page.getByTestId('conversation-card'), 'Failed');
   await openFirstConversation(page);

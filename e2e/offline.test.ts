@@ -68,4 +68,5 @@ test('a queued release says nobody has been told, and its author hears if it is 
 
   await button(page, /Room 204.*Dismiss/).click();
   await seeText(page.getByTestId('alert-summary'), /Closed .* ago/);
+  await expectAccessible(page, 'a closed alert');
 });
