@@ -133,6 +133,20 @@ describe('duty', () => {
     expect([await isOnDuty(ana), await isOnDuty(ben)]).toEqual([false, true]);
   });
 
+  test('outlives a long outage for those whose phones come back', async () => {
+    const { home, ana, ben, edith } = await startWing();
+    await ana.connect();
+    await ben.connect();
+
+    await home.restart({ downFor: 3 * HOUR });
+    await home.advance(60_000);
+    const phone = await ana.connect();
+    await home.advance(60_000);
+    await home.press(edith);
+
+    expect(await phone.expect('alert:new')).toMatchObject([{ notifiedUserIds: [ana.id] }]);
+  });
+
   test('ends for a group that someone is taken out of', async () => {
     const { home, ana, ben, east, edith } = await startWing();
     await home.update('groups', east.id, { memberIds: JSON.stringify([ben.id]) });

@@ -1,13 +1,17 @@
 import type { DutyRequest, User } from '@caregiver-alerts/contract';
 import { ForbiddenException, Injectable, NotFoundException } from '@nestjs/common';
-import { Clock } from '../common/clock';
+import { Clock, MINUTE } from '../common/clock';
 import { Database } from '../database/database';
 import type { Queries } from '../database/schema';
 import { CommunityChanges } from '../engine/community-changes.service';
 import { Deadlines } from '../engine/deadlines.service';
 import { OFF_DUTY, storeDuty } from '../engine/duty-store';
+import { Vitals } from '../engine/vitals.service';
 import { Rosters } from '../roster/rosters.service';
 import { isLiveGroup, mayBeOnCall, mayCover, type Staff } from '../rules/staff';
+
+/** A browser tab that is hidden can take a minute to reconnect. */
+const RECONNECT_MS = 2 * MINUTE;
 
 const checkAllowed = (staff: Staff, user: User, { groupIds, onCall }: DutyRequest): void => {
   if (!groupIds.every(id => isLiveGroup(staff, id))) {
@@ -26,6 +30,7 @@ export class Duty {
     private readonly clock: Clock,
     private readonly changes: CommunityChanges,
     private readonly rosters: Rosters,
+    private readonly vitals: Vitals,
     deadlines: Deadlines,
   ) {
     deadlines.onDue('users', () => this.endLapsed());
@@ -43,6 +48,15 @@ export class Duty {
 
   /** Ends the duty of those whose phones have not been connected for too long. */
   private async endLapsed(): Promise<void> {
+    // No phone can connect during an outage, and a long one must not send a whole shift off duty.
+    const dutyEndsAt = this.vitals.awakeSince + RECONNECT_MS;
+    if (this.clock.now() < dutyEndsAt) {
+      await this.database.write(trx =>
+        trx.updateTable('users').set({ dutyEndsAt }).where('dutyEndsAt', '<', dutyEndsAt).execute(),
+      );
+      return;
+    }
+
     const lapsed = (db: Queries) =>
       db
         .selectFrom('users')
