@@ -36,6 +36,22 @@ describe('receipts', () => {
     expect((await manager.alert(id)).receivedUserIds).toEqual([]);
   });
 
+  test('one from an earlier spell of duty does not count for the next', async () => {
+    const { home, ana, cleo, east, edith } = await startWing();
+    const [own, next] = [await ana.connect(), await cleo.connect()];
+    await home.press(edith);
+    await own.expect('alert:new');
+    await ana.setDuty([]);
+    own.confirms = false;
+
+    await ana.setDuty([east]);
+    await own.expect('alert:new');
+
+    await home.advance(15_000);
+    await own.expect('alert:new', 'alert:new', 'alert:new');
+    await next.expect('alert:new');
+  });
+
   test('connecting replays nothing, and sending again starts 5 s later', async () => {
     const { home, ana, edith } = await startWing();
     await home.press(edith);

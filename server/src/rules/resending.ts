@@ -3,7 +3,7 @@ import type { Draft } from './draft';
 const RESEND_MS = 5000;
 
 /** Those who were told, are on duty and are connected, but have not confirmed. */
-export const awaitedIds = ({ alert, world }: Draft): string[] => {
+const awaitedIds = ({ alert, world }: Draft): string[] => {
   const confirmed = new Set(alert.receivedUserIds);
   return alert.notifiedUserIds.filter(
     id => world.connected.has(id) && world.staff.onDutyIds.has(id) && !confirmed.has(id),

@@ -4,7 +4,7 @@ import { conclude } from './conclude';
 import { draftOf } from './draft';
 import { applyEscalation } from './escalation';
 import { applyReminder } from './reminders';
-import { applyResending, awaitedIds } from './resending';
+import { applyResending } from './resending';
 import { applySafetyNet } from './safety-net';
 import type { AlertRecord, Outcome, World } from './world';
 
@@ -35,13 +35,14 @@ export const review = (record: AlertRecord, world: World, news: News = {}): Outc
   tellLatecomers(draft);
 
   if (alert.state === 'untaken') {
+    // Whoever was told before this spell of duty is sent it again, and has to confirm it again.
+    const back = news.cameOnDuty?.filter(id => record.alert.notifiedUserIds.includes(id)) ?? [];
+    if (back.length > 0)
+      alert.receivedUserIds = alert.receivedUserIds.filter(id => !back.includes(id));
     applyEscalation(draft);
     applySafetyNet(draft);
     applyResending(draft);
-    // Someone told while off duty has not heard it yet.
-    for (const id of news.cameOnDuty ?? []) {
-      if (awaitedIds(draft).includes(id)) draft.resentIds = [...draft.resentIds, id];
-    }
+    draft.resentIds = [...draft.resentIds, ...back];
   }
   applyReminder(draft);
   return conclude(draft);
