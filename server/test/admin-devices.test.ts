@@ -60,3 +60,22 @@ test('the type map applies to the next call, and what was only logged is listed'
   await manager.delete(`/type-mappings/${mapping.id}`);
   expect((await post(home, edith, 'RESET')).status).toBe(201);
 });
+
+test.each(['pendant', 'Pull Cord', 'FALL'])('the type map cannot silence %s', async sentType => {
+  const { home, manager, edith } = await startWing();
+  const { id } = await create(manager, 'type-mappings', {
+    sentType: 'reset',
+    mappedTo: 'log_only',
+  });
+
+  for (const answer of [
+    await manager.post('/type-mappings', { sentType, mappedTo: 'maintenance' }),
+    await manager.patch(`/type-mappings/${id}`, { sentType }),
+  ]) {
+    expect([answer.status, answer.body.fields?.sentType]).toEqual([
+      400,
+      expect.stringContaining('out of service'),
+    ]);
+  }
+  expect((await post(home, edith, sentType)).status).toBe(201);
+});

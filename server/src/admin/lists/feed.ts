@@ -32,6 +32,8 @@ export const feedKeys = defineList({
   }),
 });
 
+const CALLS_FOR_HELP = ['pendant', 'pull_cord', 'fall'].map(typeKeyOf);
+
 export const typeMappings = defineList({
   name: 'type-mappings',
   table: 'typeMappings',
@@ -44,6 +46,13 @@ export const typeMappings = defineList({
     // The empty key is what a call with no type has, and that must stay loud.
     if (typeKey === '')
       throw new FieldRefusal(400, 'sentType', 'A type needs a letter or a digit.');
+    if (typeKey && CALLS_FOR_HELP.includes(typeKey)) {
+      throw new FieldRefusal(
+        400,
+        'sentType',
+        'That type is a call for help, so it always sounds. Take a faulty device out of service.',
+      );
+    }
     return { columns: { sentType, typeKey, mappedTo } };
   },
   toRecord: ({ typeKey, ...row }) => ({ ...row, archived: false }),
