@@ -152,3 +152,11 @@ test('a known eventId with another device is ignored, and raises trouble in that
   expect(answer).toMatchObject({ status: 200, body: { alertId } });
   expect(await open()).toMatchObject([{ room: '310', notifiedUserIds: [cleo.id, manager.id] }]);
 });
+
+test('a device that only a trouble alert names is archived, not removed', async () => {
+  const { home, manager, edith } = await startWatched();
+  await home.update('feedKeys', home.feed.id, { archived: 1 });
+  await home.feed.post('/feed/alerts', { deviceId: edith.deviceId });
+
+  expect((await manager.delete(`/devices/${edith.device.id}`)).body.archived).toBe(true);
+});

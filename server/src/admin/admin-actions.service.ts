@@ -14,7 +14,7 @@ import { Clock, toIso } from '../common/clock';
 import { Database } from '../database/database';
 import { Engine } from '../engine/engine.service';
 import { AlertReferences } from '../feed/alert-references.service';
-import { placeOf, selectDevices } from '../feed/devices';
+import { placeOf, recordIdsOf, selectDevices } from '../feed/devices';
 import { raise, type Call } from '../rules/raise';
 
 @Injectable()
@@ -56,21 +56,15 @@ export class AdminActions {
         place: placeOf(device),
       };
       const outcome = raise(call, await ledger.worldOf(communityId));
-      const { alert } = outcome.record;
       ledger.enter(outcome);
-      await this.references.mark(ledger, [
-        device.id,
-        alert.residentId,
-        alert.locationId,
-        alert.groupId,
-      ]);
+      await this.references.mark(ledger, recordIdsOf(device));
       await this.audit.record(ledger.trx, {
         communityId,
         actorId: manager.id,
         action: 'devices.test',
         subjectId: device.id,
       });
-      return alert;
+      return outcome.record.alert;
     });
   }
 

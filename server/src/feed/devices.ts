@@ -57,6 +57,15 @@ export const placeOf = (device: DeviceRow): Place => ({
   groupIds: [device.residentGroupId, device.locationGroupId],
 });
 
+/** The records that an alert from this device can name. */
+export const recordIdsOf = (device: DeviceRow): (string | null)[] => [
+  device.id,
+  device.residentId,
+  device.locationId,
+  device.residentGroupId,
+  device.locationGroupId,
+];
+
 /** For an alert that no registered device is behind. It goes to the managers. */
 export const nowhere = (locationLabel: string, externalDeviceId: string | null = null): Place => ({
   externalDeviceId,

@@ -6,7 +6,7 @@ import type { Ledger } from '../engine/ledger';
 import { raise } from '../rules/raise';
 import type { World } from '../rules/world';
 import type { Catalog, FeedKey } from './catalog';
-import { nowhere, placeOf, type DeviceRow } from './devices';
+import { nowhere, placeOf, recordIdsOf, type DeviceRow } from './devices';
 import { keyRefused } from './feed-senders.service';
 import { readOccurredAt, type FeedPost } from './read-post';
 import type { SeenEvent } from './seen-events';
@@ -75,16 +75,9 @@ export class Intake {
       occurredAt: readOccurredAt(post.occurredAt, this.world.community.timezone),
       place: device ? placeOf(device) : nowhere(`Unknown device ${post.deviceId}`, post.deviceId),
     };
-    const outcome = raise(call, this.world);
-    this.ledger.enter(outcome);
+    this.ledger.enter(raise(call, this.world));
     this.seen.set(post.eventId, { alertId: id, deviceKey });
-    if (device)
-      this.namedIds.push(
-        device.id,
-        device.residentId,
-        device.locationId,
-        outcome.record.alert.groupId,
-      );
+    if (device) this.namedIds.push(...recordIdsOf(device));
     return { status: 201, alertId: id };
   }
 
@@ -96,6 +89,7 @@ export class Intake {
 
   private report(cause: string, message: string, device?: DeviceRow): Promise<void> {
     const communityId = this.world.community.id;
+    if (device) this.namedIds.push(...recordIdsOf(device));
     return this.troubles.report(this.ledger, {
       communityId,
       cause,
