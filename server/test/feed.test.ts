@@ -142,6 +142,7 @@ describe('a call is never refused for its form', () => {
       [body, 'text/plain'],
       [body, 'application/x-www-form-urlencoded'],
       [body, 'json'],
+      [body, ''],
       [`\uFEFF${body}\r\n`, 'application/json; charset=utf-8'],
       [JSON.stringify({ Device_ID: edith.deviceId }), 'application/json'],
       [

@@ -20,7 +20,7 @@ export const acceptJsonBodies = (fastify: FastifyInstance): void => {
   fastify.addHook('onRequest', (request, reply, next) => {
     // Answers hold resident data, which must not outlive a browser tab.
     void reply.header('cache-control', 'no-store');
-    if (request.headers['content-type']) request.headers['content-type'] = 'application/json';
+    if ('content-type' in request.headers) request.headers['content-type'] = 'application/json';
     next(
       request.url.includes('%00')
         ? new BadRequestException('The address holds a NUL character.')
