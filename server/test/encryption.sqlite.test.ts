@@ -1,8 +1,10 @@
-import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { Database } from '../src/database/database';
 import { startServer } from '../src/start-server';
+import { emptyStorage } from './support/storage';
+import { startTestServer } from './support/test-server';
 import { startWing } from './support/wing';
 
 test('no file in the data folder holds a name, and the key is owner-only', async () => {
@@ -47,4 +49,11 @@ test('a wrong or lost key is an error that names it, and harms nothing', async (
   Object.assign(config, { databaseKey });
   await home.start();
   expect((await ana.get('/alerts')).status).toBe(200);
+});
+
+test('an empty key file is an error that says so', async () => {
+  const storage = await emptyStorage();
+  writeFileSync(storage.keyFile, '\n');
+
+  await expect(startTestServer(storage)).rejects.toThrow(/is empty/);
 });

@@ -17,7 +17,11 @@ const makePrivateFolder = (path: string): void =>
 
 export const databaseKeyOf = ({ databaseKey, keyFile, dataDir }: StorageConfig): string => {
   if (databaseKey) return databaseKey;
-  if (existsSync(keyFile)) return readFileSync(keyFile, 'utf8').trim();
+  if (existsSync(keyFile)) {
+    const stored = readFileSync(keyFile, 'utf8').trim();
+    if (!stored) throw new SetupError(`The key file ${keyFile} is empty. Put the key in it.`);
+    return stored;
+  }
   if (existsSync(sqliteFileIn(dataDir))) {
     throw new SetupError(
       `The database in ${dataDir} needs its key. Put it back at ${keyFile}, or set DATABASE_KEY.`,
