@@ -88,7 +88,7 @@ const knownRoutes = scene => {
     ['POST /users/:id/code', 'managers', { id: ana.id }],
     ['POST /devices/:id/test', 'managers', { id: edith.device.id }],
     ['GET /feed-log', 'managers'],
-    ['GET /community', 'managers'],
+    ['GET /community', 'staff'],
     ['PATCH /community', 'managers', { body: { name: 'Taken over' } }],
     ['GET /exports/alerts', 'managers', { query: days }],
     ['GET /exports/audit', 'managers', { query: days }],

@@ -15,6 +15,7 @@ export class CommunityController {
   ) {}
 
   @Get()
+  @OpenTo('staff')
   @ApiOperation({ summary: "The community's settings" })
   show(@SignedInCaller() { roster }: Caller): Community {
     return roster.community;
