@@ -147,6 +147,14 @@ test('serve leaves loopback only with TLS', async () => {
   });
 });
 
+test('a mistyped ICE server is refused at the start, not at each call', async () => {
+  const env = { ICE_SERVERS: '[{"urls":"127.0.0.1:3478"}]' };
+  expect(await runCommand(await emptyStorage(), ['serve', '--port', '0'], env)).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('ICE_SERVERS must be'),
+  });
+});
+
 test('serve speaks HTTPS, sockets too, to those who trust its private authority', async () => {
   const folder = temporaryFolder();
   const certify = args =>

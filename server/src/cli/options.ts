@@ -77,7 +77,8 @@ const readTls = ({ tlsCert, tlsKey }: ListenOptions): ServerConfig['tls'] => {
 const readIceServers = (): ServerConfig['iceServers'] => {
   try {
     const servers: ServerConfig['iceServers'] = JSON.parse(process.env.ICE_SERVERS || '[]');
-    if (servers.every(server => server.urls)) return servers;
+    const urls = servers.flatMap(server => server.urls);
+    if (urls.every(url => /^(stun|turn)s?:[^\s/]+$/i.test(url))) return servers;
   } catch {
     // Reported below, with an example.
   }

@@ -7,6 +7,8 @@ import { startServer, type RunningServer } from '../start-server';
 /** Whatever was acknowledged is on disk already, so leaving early loses nothing. */
 const SHUTDOWN_LIMIT_MS = 5 * SECOND;
 
+const PARENT_AT_START = process.ppid;
+
 /** Starts the server, and shuts it down cleanly on SIGINT or SIGTERM. */
 export const runUntilStopped = async (config: ServerConfig): Promise<RunningServer> => {
   // On a large machine V8 lets garbage grow to several times the live heap before collecting it.
@@ -28,6 +30,10 @@ export const runUntilStopped = async (config: ServerConfig): Promise<RunningServ
     process.exit(0);
   };
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
+  // The shell that npm runs a script in dies of a SIGTERM without passing it on.
+  if (process.env.npm_package_name === 'caregiver-alerts') {
+    setInterval(() => process.ppid !== PARENT_AT_START && shutDown('parent ended'), 200);
+  }
   // Node would print the whole error, and a database's can hold the row that it refused.
   process.on('uncaughtException', err => {
     log.fatal({ err }, 'crashed');

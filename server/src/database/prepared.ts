@@ -7,8 +7,14 @@ const MARK = '\0';
 
 const isValue = (part: unknown): boolean => typeof part !== 'object' || part === null;
 
-const valuesOf = (part: unknown): unknown[] =>
-  isValue(part) ? [part] : Object.values(part as object).flatMap(valuesOf);
+/** In order, and only until there are too many. */
+const valuesOf = (part: unknown, values: unknown[] = []): unknown[] => {
+  if (isValue(part)) values.push(part);
+  else
+    for (const item of Object.values(part as object))
+      if (values.length <= MOST_VALUES) valuesOf(item, values);
+  return values;
+};
 
 /** The same shape, with each value replaced by a mark that holds its place among them. */
 const marked = <Args>(args: Args): Args => {

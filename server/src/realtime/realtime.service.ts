@@ -5,9 +5,9 @@ import {
   type Refusal,
   type ServerEvents,
 } from '@caregiver-alerts/contract';
-import { HttpException, Injectable } from '@nestjs/common';
+import { HttpException, Injectable, UnauthorizedException } from '@nestjs/common';
 import { EventEmitter } from 'node:events';
-import type { Server as HttpServer } from 'node:http';
+import type { Server as HttpServer, IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { Server, type Socket } from 'socket.io';
 import { Sessions } from '../auth/sessions.service';
@@ -40,6 +40,14 @@ const asRefusal = (error: unknown): Refusal & { status: number } => {
   if (!(error instanceof HttpException)) log.error({ err: error }, 'socket request failed');
   const refusal = error instanceof HttpException ? error : new CannotStoreException();
   return { message: refusal.message, status: refusal.getStatus() };
+};
+
+const streamline = (connection: EventEmitter & { request: IncomingMessage | null }): void => {
+  // The packets that queued up for a phone leave in one system call, not one each.
+  const link = connection.request?.socket;
+  connection.on('flush', () => link?.cork()).on('drain', () => link?.uncork());
+  // The upgrade request would otherwise be kept for as long as the phone is connected.
+  connection.request = null;
 };
 
 /** The Socket.IO server. A socket is in a room for its user, its community and its token. */
@@ -90,8 +98,7 @@ export class Realtime extends EventEmitter<PhoneLifecycle> {
     httpServer.on('upgrade', (_, link) => {
       this.links.add(link.once('close', () => this.links.delete(link)));
     });
-    // The upgrade request would otherwise be kept for as long as the phone is connected.
-    this.io.engine.on('connection', link => (link.request = null));
+    this.io.engine.on('connection', streamline);
   }
 
   /** Drops each link without a goodbye, since a client never retries after being told to go. */
@@ -164,6 +171,10 @@ export class Realtime extends EventEmitter<PhoneLifecycle> {
     socket.onAny((event, ...args) => void this.dispatch(phone, event, args));
     socket.on('disconnect', () => this.emit('disconnected', phone));
     this.emit('connected', phone);
+    // A sign-out between the check and the join would have found no socket to close.
+    this.sessions.identify(socket.handshake.auth.token).catch(error => {
+      if (error instanceof UnauthorizedException) socket.disconnect(true);
+    });
   }
 
   private async dispatch(phone: Phone, event: string, args: unknown[]): Promise<void> {

@@ -1,9 +1,12 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { json, text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { cliFile } from '../support/build-server';
 import { startFaultyLink } from '../support/faulty-link';
 import { connectPhone, eventually, spawnServer, spawnWing } from '../support/server-process';
+import { emptyStorage } from '../support/storage';
 
 /** A request that the server has begun on, and whose body is held back. */
 const beginPost = async (url, token) => {
@@ -49,4 +52,17 @@ test('neither a dead phone link nor a request that never ends holds up a clean s
 
   expect(server.log).toContain('"msg":"stopped"');
   expect(await cutOff).toMatchObject([{ code: 'ECONNRESET' }]);
+});
+
+test('under npm it stops with the shell that started it', async () => {
+  const { dataDir } = await emptyStorage();
+  const command = [process.execPath, cliFile, 'serve', '--port', '0', '--data', dataDir];
+  const shell = spawn('sh', ['-c', '"$@"; true', 'sh', ...command], {
+    env: { PATH: process.env.PATH, npm_package_name: 'caregiver-alerts' },
+  });
+  await once(shell.stdout, 'data');
+
+  shell.kill();
+
+  expect(await text(shell.stderr)).toContain('"msg":"stopped"');
 });
