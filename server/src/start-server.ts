@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { LIMITS } from '@caregiver-alerts/contract';
+import compress from '@fastify/compress';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
@@ -51,6 +52,12 @@ const createApp = async (
   const fastify = app.getHttpAdapter().getInstance();
   acceptJsonBodies(fastify);
   if (config.webDir) await serveWebApp(fastify, config.webDir);
+  // A long list of alerts shrinks more than tenfold, which a phone on weak Wi-Fi notices.
+  await fastify.register(compress, {
+    encodings: ['gzip'],
+    threshold: 16 * 1024,
+    globalDecompression: false,
+  });
   serveApiDocs(app);
   return app;
 };

@@ -70,6 +70,16 @@ describe('a new alert', () => {
   });
 });
 
+test('a long list arrives whole, and compressed', async () => {
+  const { home, ana, edith } = await startWing();
+  await Promise.all(Array.from({ length: 40 }, () => home.press(edith)));
+
+  const { body, headers } = await ana.get('/alerts');
+
+  expect(body).toHaveLength(40);
+  expect(headers.get('content-encoding')).toBe('gzip');
+});
+
 describe('duty', () => {
   test('a caregiver covers only their own groups, and a manager any', async () => {
     const { home, manager, ana, west } = await startWing();
