@@ -73,7 +73,8 @@ export const AddressBookScreen = (): ReactElement => {
       </View>
       <SectionList
         sections={sections}
-        initialNumToRender={24}
+        initialNumToRender={12}
+        windowSize={3}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listContentStyle}
