@@ -40,7 +40,8 @@ export const startPostgres = async () => {
     start,
     halt,
     stop: () => {
-      if (existsSync(join(folder, 'data', 'postmaster.pid'))) halt();
+      if (existsSync(join(folder, 'data', 'postmaster.pid')))
+        run('pg_ctl', '-w', '-m', 'immediate', 'stop');
       rmSync(folder, { recursive: true });
     },
   };
