@@ -42,13 +42,14 @@ export class CommunityChanges {
         user => user.archived && before.users.get(user.id)?.archived === false,
       );
       for (const user of archived) await this.signOutEverywhere(ledger, user);
-      await ledger.reviewOpenAlerts(communityId, {
+      const news = {
         cameOnDuty: missingFrom(after.onDutyIds, before.onDutyIds),
         wentOffDuty: [
           ...missingFrom(before.onDutyIds, after.onDutyIds),
           ...archived.map(user => user.id),
         ],
-      });
+      };
+      await ledger.reviewOpenAlerts(communityId, { news });
 
       const audience = concerns ? [...concerns, ...after.managerIds] : [communityId];
       ledger.afterCommit(() => this.realtime.send(audience, 'overview:changed'));

@@ -69,8 +69,13 @@ export class Ledger {
     this.enter(review(record, await this.worldOf(record.alert.communityId), news), record);
   }
 
-  async reviewOpenAlerts(communityId: string, news?: News): Promise<void> {
-    for (const record of await findOpen(this.trx, communityId)) await this.review(record, news);
+  /** With `naming`, only those that name one of these people. */
+  async reviewOpenAlerts(
+    communityId: string,
+    { news, naming }: { news?: News; naming?: string[] },
+  ): Promise<void> {
+    const open = await findOpen(this.trx, communityId, naming);
+    for (const record of open) await this.review(record, news);
   }
 
   afterCommit(followUp: () => void): void {

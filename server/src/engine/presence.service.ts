@@ -3,7 +3,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gathering, inChunks } from '../database/batches';
 import { toFlag, type Schema } from '../database/schema';
 import { Realtime, type Phone } from '../realtime/realtime.service';
-import { findOpen } from './alert-store';
 import { syncDutyDeadlines } from './duty-store';
 import { Engine } from './engine.service';
 import type { Ledger } from './ledger';
@@ -116,8 +115,7 @@ export class Presence {
       const userIds = changes.filter(([, id]) => id === communityId).map(([userId]) => userId);
       const world = await ledger.revise(communityId, 'presenceRevision');
       await syncDutyDeadlines(ledger.trx, world);
-      for (const record of await findOpen(ledger.trx, communityId, userIds))
-        await ledger.review(record);
+      await ledger.reviewOpenAlerts(communityId, { naming: userIds });
       ledger.afterCommit(() => this.realtime.send([...world.staff.managerIds], 'overview:changed'));
     }
   }
